@@ -1,0 +1,1 @@
+"""Verification of Sign in with Apple and Google Sign-In credentials."""
