@@ -1,0 +1,1 @@
+"""The Wagedial server: sign-in, purchase records and Member Twin."""
