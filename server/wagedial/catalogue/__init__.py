@@ -1,0 +1,1 @@
+"""The approved questions, room prompts and replies that members can send."""
