@@ -1,0 +1,1 @@
+"""Development entry point and stand-ins. Nothing in wagedial/ imports this package."""

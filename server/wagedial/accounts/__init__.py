@@ -1,0 +1,1 @@
+"""Accounts: one for each identity provider and subject."""

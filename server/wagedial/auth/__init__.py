@@ -1,0 +1,1 @@
+"""Sign-in, session renewal, sign-out and request authentication."""

@@ -1,0 +1,35 @@
+"""The one authentication check, shared by HTTP requests, socket handshakes and socket events."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from wagedial.accounts.models import Account
+from wagedial.auth.errors import UnauthorizedError
+from wagedial.auth.models import AuthSession
+from wagedial.auth.tokens import decode_session_token
+from wagedial.dependencies import AppContext
+
+# Built once, because every request executes it.
+SELECT_SESSION_ACCOUNT = (
+    select(Account).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    session_id: UUID
+    # A detached snapshot. To change the account, load it with require_account.
+    account: Account
+
+
+async def authenticate_caller(context: AppContext, session_token: str) -> Caller:
+    """Verify session_token, apply the account's burst limit, and check that the session exists."""
+    claims = decode_session_token(session_token, context.session_token_key)
+    context.burst_limiter.count_account_request(claims.user_id)
+    async with context.create_autocommit_session() as db_session:
+        account = await db_session.scalar(SELECT_SESSION_ACCOUNT, {"session_id": claims.session_id})
+    if account is None:
+        raise UnauthorizedError
+    return Caller(session_id=claims.session_id, account=account)

@@ -1,0 +1,1 @@
+"""Member Twin participation: opt-in, matching and the life cycle of a match."""

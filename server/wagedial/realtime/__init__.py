@@ -1,0 +1,1 @@
+"""The Socket.IO server and the events that it delivers."""
