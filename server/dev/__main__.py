@@ -1,5 +1,6 @@
-"""Development entry point: python -m dev"""
+"""Development entry point: python -m dev [--reset]"""
 
+import argparse
 import asyncio
 import sys
 
@@ -7,13 +8,18 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
 
 from dev.app import DevSettings
-from dev.database import create_database, migrate_database
+from dev.database import create_database, drop_database, migrate_database
 from wagedial.serving import run_server
 
 
 def main() -> None:
+    parser = argparse.ArgumentParser(prog="python -m dev")
+    parser.add_argument("--reset", action="store_true", help="drop the database first")
+    arguments = parser.parse_args()
     settings = DevSettings()
     try:
+        if arguments.reset:
+            asyncio.run(drop_database(settings.database_url))
         asyncio.run(create_database(settings.database_url))
     except (OSError, DBAPIError) as error:
         cause = error.orig if isinstance(error, DBAPIError) else error
