@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** `radio` for one choice among several chips, `checkbox` for an independent filter. */
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps): ReactElement {
+  return (
+    <Touchable
+      role={role}
+      label={label}
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <AppText
+          variant="small"
+          weight={isSelected ? 'semibold' : 'medium'}
+          color={isSelected ? 'textOnAccent' : 'textSecondary'}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    paddingVertical: spacing.small,
+    paddingHorizontal: spacing.cardPadding,
+    borderWidth: 1,
+    borderColor: colors.borderButton,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
+import { typography } from '@/theme';
+import { estimateTextWidth } from '@/utils/estimateTextWidth';
+
+import { AppText, type AppTextProps, getMaxFontScale } from './AppText';
+
+interface FittedTextProps extends Omit<AppTextProps, 'children' | 'style'> {
+  children: string;
+  /** Styles the box that the text must fit. Inside a row, give it a `flex` or a `width`. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * A one-line figure that shrinks to its box. It sets the size itself because
+ * `adjustsFontSizeToFit` is unreliable for text that has a `lineHeight`.
+ */
+export function FittedText({
+  children,
+  variant = 'body',
+  style,
+  ...textProps
+}: FittedTextProps): ReactElement {
+  const { width, onLayout } = useLayoutWidth(Infinity);
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const { fontSize, lineHeight } = typography[variant];
+  const fittedFontSize = Math.min(fontSize * fontScale, width / estimateTextWidth(children, 1));
+
+  return (
+    <View style={[styles.box, style]} onLayout={onLayout}>
+      <AppText
+        isFigure
+        {...textProps}
+        variant={variant}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{ fontSize: fittedFontSize, lineHeight: lineHeight * fontScale }}
+      >
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignSelf: 'stretch', justifyContent: 'center' },
+});

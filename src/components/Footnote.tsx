@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, sizes } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface FootnoteProps {
+  icon?: LucideIcon;
+  align?: 'left' | 'center';
+  color?: ColorName;
+  children: ReactNode;
+}
+
+export function Footnote({
+  icon,
+  align = 'center',
+  color = 'textMuted',
+  children,
+}: FootnoteProps): ReactElement {
+  return (
+    <View style={[styles.row, align === 'center' && styles.centered]}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon icon={icon} color={color} size={sizes.iconSmall} />
+        </View>
+      )}
+      <AppText variant="caption" color={color} align={align} style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  centered: { justifyContent: 'center' },
+  icon: { paddingTop: 1.5 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { type ColorName, colors, sizes } from '@/theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+  strokeWidth?: number;
+}
+
+/** A decorative icon: the text or control beside it carries the meaning. */
+export function Icon({
+  icon: Glyph,
+  color = 'textSecondary',
+  size = sizes.icon,
+  strokeWidth = sizes.iconStroke,
+}: IconProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

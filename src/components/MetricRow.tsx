@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
+
+interface MetricRowProps {
+  label: string;
+  value: string;
+  caption?: string;
+  valueColor?: ColorName;
+}
+
+/** A label and its value. A long value moves to its own line instead of being clipped. */
+export function MetricRow({ label, value, caption, valueColor }: MetricRowProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <SplitRow>
+        <AppText variant="bodyCompact" color="textSecondary">
+          {label}
+        </AppText>
+        <AppText isFigure variant="bodyCompact" weight="semibold" color={valueColor}>
+          {value}
+        </AppText>
+      </SplitRow>
+      {caption !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingVertical: spacing.cardGap },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
+
+interface SectionProps {
+  title: string;
+  /** A badge, caption or text button at the end of the title line. */
+  accessory?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, accessory, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SplitRow>
+        <AppText role="heading" variant="overline" color="accent">
+          {title}
+        </AppText>
+        {accessory}
+      </SplitRow>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.medium, marginTop: spacing.sectionGap - spacing.cardGap },
+});

@@ -1,0 +1,101 @@
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import {
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { colors, fonts, sizes, spacing } from '@/theme';
+
+import { getMaxFontScale } from './AppText';
+import { Field, type FieldProps, fieldStyles } from './Field';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  /** Content inside the box, before the text. */
+  prefix?: ReactNode;
+  /** Content inside the box, after the text. */
+  suffix?: ReactNode;
+  /** Marks the box as invalid when its message is shown elsewhere. */
+  isInvalid?: boolean;
+  boxStyle?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  hintIcon,
+  error,
+  prefix,
+  suffix,
+  isInvalid = error !== undefined,
+  boxStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      hintIcon={hintIcon}
+      error={error}
+    >
+      {/* A press on the prefix, suffix or padding focuses the input too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focusedBox,
+          isInvalid && fieldStyles.invalidBox,
+          boxStyle,
+        ]}
+      >
+        {prefix}
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          maxFontSizeMultiplier={getMaxFontScale('subheading')}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, style]}
+        />
+        {suffix}
+      </Pressable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.small,
+    paddingHorizontal: 0,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    color: colors.textPrimary,
+  },
+});
