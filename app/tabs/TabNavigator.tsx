@@ -1,0 +1,69 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Blend from 'lucide-react-native/icons/blend';
+import Globe from 'lucide-react-native/icons/globe';
+import Haze from 'lucide-react-native/icons/haze';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppHeader } from '@/components/AppHeader';
+import { screenStyles } from '@/components/Screen';
+import { TabBarItem } from '@/components/TabBarItem';
+import { colors } from '@/theme';
+import type { TabParamList } from '@/types/navigation';
+
+import { AtlasScreen } from './AtlasScreen';
+import { DecideScreen } from './DecideScreen';
+import { MyViewScreen } from './MyViewScreen';
+import { TwinScreen } from './TwinScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TABS = [
+  { name: 'MyView', label: 'My View', icon: Haze, component: MyViewScreen },
+  { name: 'Decide', label: 'Decide', icon: Scale, component: DecideScreen },
+  { name: 'Atlas', label: 'Atlas', icon: Globe, component: AtlasScreen },
+  { name: 'Twin', label: 'Twin', icon: Blend, component: TwinScreen },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, label, icon }, index) => (
+        <TabBarItem
+          key={name}
+          label={label}
+          icon={icon}
+          isSelected={state.index === index}
+          badgeCount={0}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <View style={screenStyles.screen}>
+      <AppHeader />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      >
+        {TABS.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.inputBackground,
+  },
+});
