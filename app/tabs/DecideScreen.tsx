@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ToolCards } from '@/components/decide/ToolCards';
+import { Screen } from '@/components/Screen';
 
 export function DecideScreen(): ReactElement {
-  return <View />;
+  return (
+    <Screen>
+      <AppText role="heading" variant="title">
+        Decide
+      </AppText>
+      <ToolCards />
+    </Screen>
+  );
 }
