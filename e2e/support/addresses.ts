@@ -4,7 +4,7 @@ export const API_PORT = PREVIEW_PORT + 1;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
-const databaseUrl = new URL(process.env.TEST_DATABASE_URL ?? 'postgresql://127.0.0.1');
+const databaseUrl = new URL(process.env.TEST_DATABASE_URL ?? 'postgresql:///postgres');
 databaseUrl.pathname = `/wagedial_e2e_${API_PORT}`;
 
 /** A database of its own, which each run recreates. */
