@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { isCurrencyCode } from '@/data/currencies';
+import { isPlaceId } from '@/data/places';
 import { PAY_PERIODS } from '@/types/job';
 
 // Stored data is checked for what calculations require, not for the forms' limits, so that a
@@ -8,8 +10,8 @@ export const positiveNumberSchema = v.pipe(v.number(), v.finite(), v.gtValue(0))
 export const nonNegativeNumberSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const taxRateSchema = v.pipe(v.number(), v.minValue(0), v.ltValue(1));
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-export const currencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
-export const placeIdSchema = v.pipe(v.string(), v.nonEmpty());
+export const currencySchema = v.pipe(v.string(), v.check(isCurrencyCode));
+export const placeIdSchema = v.pipe(v.string(), v.check(isPlaceId));
 
 export const positiveRangeSchema = v.pipe(
   v.object({ min: positiveNumberSchema, max: positiveNumberSchema }),
