@@ -1,0 +1,120 @@
+import { getCurrency } from '@/data/currencies';
+import type { Estimate } from '@/types/estimate';
+import type { PayPeriod } from '@/types/job';
+
+import { getNumberFormat } from './numberFormat';
+import { roundEstimate } from './rounding';
+
+export const HIDDEN_AMOUNT = '••••';
+export const MINUS_SIGN = '−';
+export const PERCENT_FRACTION_DIGITS = 1;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Every method takes a single value or a range. A range is rounded outward, as in "73 to 98". */
+export interface Formatter {
+  /** With the currency's own fraction digits: "$22.06", "¥1,961". */
+  formatMoney: (amount: Estimate, currency: string) => string;
+  formatWholeMoney: (amount: Estimate, currency: string) => string;
+  /** Whole money, except for an hourly rate. */
+  formatPayAmount: (amount: Estimate, currency: string, period: PayPeriod) => string;
+  /** Whole money with a sign: "+$9,000". */
+  formatMoneyChange: (amount: Estimate, currency: string) => string;
+  formatPercent: (fraction: Estimate, maxFractionDigits?: number) => string;
+  formatPercentChange: (fraction: Estimate) => string;
+  formatHours: (hours: Estimate, maxFractionDigits?: number) => string;
+  formatHoursChange: (hours: Estimate) => string;
+  formatNumber: (value: Estimate, maxFractionDigits?: number) => string;
+  getCurrencySymbol: (currency: string) => string;
+}
+
+interface NumberStyle {
+  options: Intl.NumberFormatOptions & { maximumFractionDigits: number };
+  hasPlusSign?: boolean;
+}
+
+/** The sign is added here because Hermes lacks the `signDisplay` option. */
+function getSign(value: number, hasPlusSign: boolean): string {
+  if (value < 0) return MINUS_SIGN;
+  return value > 0 && hasPlusSign ? '+' : '';
+}
+
+function getMoneyOptions(currency: string, fractionDigits: number): NumberStyle['options'] {
+  return {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  };
+}
+
+export function createFormatter(languageTag: string): Formatter {
+  function formatEstimate(
+    estimate: Estimate,
+    { options, hasPlusSign = false }: NumberStyle,
+  ): string {
+    const numberFormat = getNumberFormat(languageTag, options);
+    const fractionDigits = options.maximumFractionDigits + (options.style === 'percent' ? 2 : 0);
+    const rounded = roundEstimate(estimate, fractionDigits);
+    const bounds = typeof rounded === 'number' ? [rounded] : [rounded.min, rounded.max];
+    return bounds
+      .map((bound) => getSign(bound, hasPlusSign) + numberFormat.format(Math.abs(bound)))
+      .join(' to ');
+  }
+
+  function formatMoney(amount: Estimate, currency: string): string {
+    const { fractionDigits } = getCurrency(currency);
+    return formatEstimate(amount, { options: getMoneyOptions(currency, fractionDigits) });
+  }
+
+  function formatWholeMoney(amount: Estimate, currency: string): string {
+    return formatEstimate(amount, { options: getMoneyOptions(currency, 0) });
+  }
+
+  function formatNumber(value: Estimate, maximumFractionDigits = 0): string {
+    return formatEstimate(value, { options: { maximumFractionDigits } });
+  }
+
+  function formatHoursChange(hours: Estimate): string {
+    const style = { options: { maximumFractionDigits: 0 }, hasPlusSign: true };
+    return `${formatEstimate(hours, style)}${NO_BREAK_SPACE}h`;
+  }
+
+  // Hermes on iOS lacks `formatToParts`, so the symbol is what remains of a formatted zero.
+  function getCurrencySymbol(currency: string): string {
+    return formatWholeMoney(0, currency)
+      .replace(formatNumber(0), '')
+      .replace(/[\s\u061C\u200E\u200F]/g, '');
+  }
+
+  return {
+    formatMoney,
+    formatWholeMoney,
+    formatPayAmount: (amount, currency, period) =>
+      period === 'hour' ? formatMoney(amount, currency) : formatWholeMoney(amount, currency),
+    formatMoneyChange: (amount, currency) =>
+      formatEstimate(amount, { options: getMoneyOptions(currency, 0), hasPlusSign: true }),
+    formatPercent: (fraction, maximumFractionDigits = PERCENT_FRACTION_DIGITS) =>
+      formatEstimate(fraction, { options: { style: 'percent', maximumFractionDigits } }),
+    formatPercentChange: (fraction) =>
+      formatEstimate(fraction, {
+        options: { style: 'percent', maximumFractionDigits: PERCENT_FRACTION_DIGITS },
+        hasPlusSign: true,
+      }),
+    formatHours: (hours, maxFractionDigits = 1) =>
+      `${formatNumber(hours, maxFractionDigits)}${NO_BREAK_SPACE}h`,
+    formatHoursChange,
+    formatNumber,
+    getCurrencySymbol,
+  };
+}
+
+/** Returns a formatter that replaces every money amount with dots. */
+export function maskAmounts(formatter: Formatter): Formatter {
+  return {
+    ...formatter,
+    formatMoney: () => HIDDEN_AMOUNT,
+    formatWholeMoney: () => HIDDEN_AMOUNT,
+    formatPayAmount: () => HIDDEN_AMOUNT,
+    formatMoneyChange: () => HIDDEN_AMOUNT,
+  };
+}
