@@ -23,6 +23,14 @@ export interface Currency {
   rateYear: number;
 }
 
+/** One unit of `baseCurrency` costs `rate` units of `quoteCurrency`, on average over `year`. */
+export interface ExchangeRate {
+  baseCurrency: string;
+  quoteCurrency: string;
+  rate: number;
+  year: number;
+}
+
 /** A year's consumer price inflation. `rate` is a fraction. */
 export interface Inflation {
   rate: number;
