@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/Badge';
+import { describeCoverage } from '@/text/place';
+import type { Place } from '@/types/place';
+
+export function PlaceBadge({ place }: { place: Place }): ReactElement {
+  return <Badge label={describeCoverage(place)} tone={place.profile ? 'accent' : 'neutral'} />;
+}
+
+/** Marks a figure that depends on a place without a profile. */
+export function UnverifiedBadge(): ReactElement {
+  return <Badge label="no verified data" tone="warning" />;
+}
