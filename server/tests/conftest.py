@@ -12,6 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.database import create_database, drop_database, migrate_database, replace_database_name
 from tests.support.members import sign_in
 from tests.support.servers import create_test_app, open_http_client, serve_app
+from tests.support.sockets import open_socket
+from tests.support.twins import create_active_pair, create_pending_pair
 from wagedial.database import create_database_engine
 from wagedial.models import Base
 from wagedial.settings import ConnectionSettings
@@ -84,3 +86,21 @@ async def start_server(database_url, db_session):
 @pytest.fixture
 async def member(client):
     return await sign_in(client)
+
+
+@pytest.fixture
+async def pending_pair(client):
+    return await create_pending_pair(client)
+
+
+@pytest.fixture
+async def pair(client):
+    """Two members of an active match. Each has used one Wave."""
+    return await create_active_pair(client)
+
+
+@pytest.fixture
+async def connect_socket():
+    """Connect a member's socket, to the same server as the member's HTTP client."""
+    async with AsyncExitStack() as stack:
+        yield lambda member: stack.enter_async_context(open_socket(member))

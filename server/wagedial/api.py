@@ -8,10 +8,15 @@ from starlette.types import Lifespan
 from wagedial.accounts.routes import router as accounts_router
 from wagedial.auth.routes import create_auth_router
 from wagedial.burst_limits import BurstLimiter
+from wagedial.catalogue.routes import router as catalogue_router
 from wagedial.error_handlers import add_error_handlers
 from wagedial.errors import ErrorResponse
 from wagedial.health.routes import router as health_router
+from wagedial.hub.routes import router as hub_router
+from wagedial.messages.routes import router as messages_router
 from wagedial.purchases.routes import router as purchases_router
+from wagedial.rooms.routes import router as rooms_router
+from wagedial.safety.routes import router as safety_router
 from wagedial.serving import MAX_PAYLOAD_BYTES
 
 
@@ -34,6 +39,11 @@ def create_api(burst_limiter: BurstLimiter, lifespan: Lifespan[FastAPI] | None =
     api.include_router(accounts_router)
     api.include_router(create_auth_router(burst_limiter))
     api.include_router(purchases_router)
+    api.include_router(hub_router)
+    api.include_router(messages_router)
+    api.include_router(catalogue_router)
+    api.include_router(rooms_router)
+    api.include_router(safety_router)
     return api
 
 

@@ -14,7 +14,8 @@ from wagedial.burst_limits import BurstLimiter, BurstLimits
 from wagedial.database import create_database_engine
 from wagedial.dependencies import AppContext
 from wagedial.identity.verifier import IdentityServices
-from wagedial.realtime.publishing import PublishingSession
+from wagedial.realtime.handlers import add_socket_handlers
+from wagedial.realtime.publishing import create_session_factory
 from wagedial.realtime.server import create_socket_server
 from wagedial.settings import Settings
 from wagedial.stores.verifier import PurchaseVerifiers
@@ -37,9 +38,7 @@ def create_app(
             settings.session_secret.get_secret_value(), SESSION_TOKEN_ALGORITHM
         ),
         identity_hash_key=settings.identity_hash_secret.get_secret_value().encode(),
-        create_db_session=async_sessionmaker(
-            engine, class_=PublishingSession, expire_on_commit=False, socket_server=socket_server
-        ),
+        create_db_session=create_session_factory(engine, socket_server),
         create_autocommit_session=async_sessionmaker(
             engine.execution_options(isolation_level="AUTOCOMMIT")
         ),
@@ -52,4 +51,5 @@ def create_app(
 
     api = create_api(context.burst_limiter, lifespan=dispose_engine_on_shutdown)
     api.state.context = context
+    add_socket_handlers(context)
     return ASGIApp(socket_server, other_asgi_app=api)

@@ -1,6 +1,9 @@
+import asyncio
 from contextlib import asynccontextmanager
 
 from sqlalchemy import func, select, text, update
+
+from tests.support.servers import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS
 
 
 async def count_rows(db_session, model, *conditions):
@@ -22,3 +25,15 @@ async def hide_table(db_session, table_name):
         yield
     finally:
         await db_session.execute(text(f"ALTER TABLE hidden_table RENAME TO {table_name}"))
+
+
+async def wait_for_lock_waiters(db_session, expected_count):
+    count_waiters = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while True:
+            if await db_session.scalar(count_waiters) == expected_count:
+                return
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)

@@ -9,6 +9,7 @@ from wagedial.accounts.queries import require_account
 from wagedial.auth.models import AuthSession
 from wagedial.identity.verifier import AppleTokenClient, IdentityError
 from wagedial.matches.lock import acquire_matching_lock
+from wagedial.matches.service import delete_matches
 from wagedial.realtime.publishing import PublishingSession
 from wagedial.realtime.server import disconnect_sessions
 
@@ -24,6 +25,7 @@ async def delete_account(
     session_ids = await db_session.scalars(
         select(AuthSession.id).where(AuthSession.user_id == user_id)
     )
+    await delete_matches(db_session, user_id)
     await db_session.delete(account)
     await db_session.commit()
     await disconnect_sessions(socket_server, session_ids)

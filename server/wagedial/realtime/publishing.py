@@ -7,7 +7,7 @@ from uuid import UUID
 
 from socketio import AsyncServer
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from wagedial.auth.models import AuthSession
 from wagedial.realtime.server import get_session_room
@@ -55,3 +55,11 @@ class PublishingSession(AsyncSession):
         for user_id, session_id in rows:
             rooms_by_recipient[user_id].append(get_session_room(session_id))
         return rooms_by_recipient
+
+
+def create_session_factory(
+    engine: AsyncEngine, socket_server: AsyncServer
+) -> async_sessionmaker[PublishingSession]:
+    return async_sessionmaker(
+        engine, class_=PublishingSession, expire_on_commit=False, socket_server=socket_server
+    )

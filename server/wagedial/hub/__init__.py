@@ -1,0 +1,1 @@
+"""The Twin Hub: one response that combines the state of every Member Twin feature."""

@@ -1,0 +1,1 @@
+"""Waves, journey cards, questions and replies, and their daily quotas."""

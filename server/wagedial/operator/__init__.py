@@ -1,0 +1,1 @@
+"""The command with which an operator reads reports and suspends accounts."""

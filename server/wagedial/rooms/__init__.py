@@ -1,0 +1,1 @@
+"""Guided Decision Rooms: one for each kit."""
