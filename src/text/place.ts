@@ -1,4 +1,7 @@
-import type { Place } from '@/types/place';
+import type { ExchangeRate, Place } from '@/types/place';
+import type { Formatter } from '@/utils/formatter';
+
+const EXCHANGE_RATE_SIGNIFICANT_DIGITS = 4;
 
 export const NO_PLACE_FOUND_HINT = 'Try its country, or the nearest large city.';
 
@@ -12,4 +15,15 @@ export function describePlace({ name, country }: Place): string {
 
 export function describeCoverage(place: Place): string {
   return place.profile ? 'profile' : 'assumptions only';
+}
+
+/** Returns text such as "1 EUR = 1.13 USD (2025 average)". */
+export function describeExchangeRate(
+  { baseCurrency, quoteCurrency, rate, year }: ExchangeRate,
+  formatter: Formatter,
+): string {
+  const integerDigitCount = Math.floor(Math.log10(rate)) + 1;
+  const fractionDigits = Math.max(EXCHANGE_RATE_SIGNIFICANT_DIGITS - integerDigitCount, 0);
+  const rateText = formatter.formatNumber(rate, fractionDigits);
+  return `1 ${baseCurrency} = ${rateText} ${quoteCurrency} (${year} average)`;
 }

@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+
+import { needsPriceAssumption } from '@/calculations/placePrices';
+import { getPlace } from '@/data/places';
+import { OFFER_FACTORS } from '@/types/offer';
+
+import {
+  currencySchema,
+  decisionBaseSchema,
+  jobTermsSchema,
+  placeIdSchema,
+  positiveRangeSchema,
+  taxRateSchema,
+} from './commonSchemas';
+import { homeAssumptionsSchema } from './homeAssumptionsSchema';
+
+const baselineSchema = v.object({
+  job: jobTermsSchema,
+  taxRate: taxRateSchema,
+  currency: currencySchema,
+  homePlaceId: placeIdSchema,
+  homeAssumptions: v.nullable(homeAssumptionsSchema),
+});
+
+const offerTermsSchema = v.object({
+  job: jobTermsSchema,
+  taxRate: taxRateSchema,
+  currency: currencySchema,
+  placeId: placeIdSchema,
+  assumedRelativePrice: v.nullable(positiveRangeSchema),
+});
+
+export const offerDecisionSchema = v.pipe(
+  v.object({
+    ...decisionBaseSchema.entries,
+    type: v.literal('offer'),
+    baseline: baselineSchema,
+    terms: v.nullable(offerTermsSchema),
+    checkedFactors: v.array(v.picklist(OFFER_FACTORS)),
+  }),
+  v.check(
+    ({ baseline, terms }) =>
+      terms === null ||
+      terms.assumedRelativePrice !== null ||
+      !needsPriceAssumption(getPlace(terms.placeId), baseline.homePlaceId),
+  ),
+);
