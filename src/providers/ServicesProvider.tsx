@@ -1,7 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { Services } from '@/services/services';
 
+import { createQueryClient } from './queryClient';
 import { ServicesContext } from './servicesContext';
 
 interface ServicesProviderProps {
@@ -10,5 +13,32 @@ interface ServicesProviderProps {
 }
 
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+  const { networkMonitor, sessionStore } = services;
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(
+    () => networkMonitor.addListener((isOnline) => onlineManager.setOnline(isOnline)),
+    [networkMonitor],
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      focusManager.setFocused(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(
+    () =>
+      sessionStore.stateStore.subscribe(({ session }, previousState) => {
+        if (session?.userId !== previousState.session?.userId) queryClient.removeQueries();
+      }),
+    [sessionStore, queryClient],
+  );
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
 }

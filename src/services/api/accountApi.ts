@@ -1,0 +1,27 @@
+import { readSessionToken } from './authenticator';
+import { type ApiSchemas, sendHttpRequest, type SendRequest } from './sendRequest';
+import type { Session } from '../sessionStore';
+
+export type IdentityCredential = ApiSchemas['SignInRequest'];
+
+export interface AccountApi {
+  createSession: (credential: IdentityCredential) => Promise<Session>;
+  deleteSession: () => Promise<void>;
+  getAccount: () => Promise<ApiSchemas['AccountResponse']>;
+  deleteAccount: () => Promise<ApiSchemas['AccountDeletionResponse']>;
+}
+
+export function createAccountApi(baseUrl: string, sendRequest: SendRequest): AccountApi {
+  return {
+    async createSession(credential) {
+      const response = await sendHttpRequest(baseUrl, (client) =>
+        client.POST('/auth/session', { body: credential }),
+      );
+      const { userId, refreshToken } = response;
+      return { userId, refreshToken, provider: credential.provider, ...readSessionToken(response) };
+    },
+    deleteSession: () => sendRequest((client) => client.DELETE('/auth/session')),
+    getAccount: () => sendRequest((client) => client.GET('/account')),
+    deleteAccount: () => sendRequest((client) => client.DELETE('/account')),
+  };
+}

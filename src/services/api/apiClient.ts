@@ -1,0 +1,13 @@
+import { type AccountApi, createAccountApi } from './accountApi';
+import type { Authenticator } from './authenticator';
+import { createPurchaseApi, type PurchaseApi } from './purchaseApi';
+
+/** Every call to the server's HTTP API. A failed call rejects with an ApiError. */
+export interface ApiClient extends AccountApi, PurchaseApi {}
+
+export function createApiClient(baseUrl: string, { sendRequest }: Authenticator): ApiClient {
+  return {
+    ...createAccountApi(baseUrl, sendRequest),
+    ...createPurchaseApi(sendRequest),
+  };
+}

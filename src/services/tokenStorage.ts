@@ -1,0 +1,6 @@
+/** Holds the serialized session outside the app's other stored data. */
+export interface TokenStorage {
+  readTokens: () => string | null;
+  writeTokens: (serializedTokens: string) => Promise<void>;
+  deleteTokens: () => Promise<void>;
+}
