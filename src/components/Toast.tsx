@@ -8,6 +8,8 @@ import { sizes, spacing, type Tone } from '@/theme';
 
 import { Banner } from './Banner';
 
+const DEFAULT_DURATION_MS = 4000;
+
 interface Notice {
   tone: Tone;
   icon: LucideIcon;
@@ -25,8 +27,8 @@ const toastConfig: ToastConfig = {
   ),
 };
 
-export function showToast(notice: Notice): void {
-  Toast.show({ type: 'notice', props: notice });
+export function showToast(notice: Notice, durationMs = DEFAULT_DURATION_MS): void {
+  Toast.show({ type: 'notice', props: notice, visibilityTime: durationMs });
 }
 
 /** Shows toasts below the header, so that they never cover the back button. */
