@@ -27,3 +27,7 @@ export function describeExchangeRate(
   const rateText = formatter.formatNumber(rate, fractionDigits);
   return `1 ${baseCurrency} = ${rateText} ${quoteCurrency} (${year} average)`;
 }
+
+export function describePlaceCount(placeCount: number): string {
+  return placeCount === 1 ? '1 place' : `${placeCount} places`;
+}

@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { spacing } from '@/theme';
+import { type Place, type Region, REGIONS } from '@/types/place';
+import type { SelectOption } from '@/types/selectOption';
+
+export type AtlasFilter = 'all' | 'profile' | Region;
+
+const FILTER_OPTIONS: SelectOption<AtlasFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'profile', label: 'With profile' },
+  ...REGIONS.map((region) => ({ value: region, label: region })),
+];
+
+export function matchesFilter(place: Place, filter: AtlasFilter): boolean {
+  if (filter === 'all') return true;
+  return filter === 'profile' ? place.profile !== null : place.country.region === filter;
+}
+
+interface AtlasFiltersProps {
+  filter: AtlasFilter;
+  onChange: (filter: AtlasFilter) => void;
+}
+
+export const AtlasFilters = memo(function AtlasFilters({
+  filter,
+  onChange,
+}: AtlasFiltersProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Filter places"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollArea}
+      contentContainerStyle={styles.chips}
+    >
+      {FILTER_OPTIONS.map(({ value, label }) => (
+        <Chip
+          key={value}
+          label={label}
+          isSelected={value === filter}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  scrollArea: { flexGrow: 0, flexShrink: 0 },
+  chips: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.screenPadding,
+    paddingBottom: spacing.extraSmall,
+  },
+});
