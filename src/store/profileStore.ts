@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 
-import type { Profile } from '@/types/profile';
+import { getCurrencyForNewHome } from '@/calculations/homeCurrency';
+import type { HomeSetup, Profile } from '@/types/profile';
 
 import {
   currencySchema,
@@ -9,13 +10,11 @@ import {
   nonNegativeNumberSchema,
   placeIdSchema,
   positiveNumberSchema,
-  positiveRangeSchema,
   taxRateSchema,
   timestampSchema,
 } from './commonSchemas';
 import { createPersistedStore } from './createPersistedStore';
-
-export type HomeSetup = Pick<Profile, 'homePlaceId' | 'currency' | 'adults' | 'children'>;
+import { homeAssumptionsSchema } from './homeAssumptionsSchema';
 
 const profileSchema = v.object({
   id: v.string(),
@@ -30,13 +29,7 @@ const profileSchema = v.object({
       otherAdultsNetIncome: v.nullable(nonNegativeNumberSchema),
     }),
   ),
-  homeAssumptions: v.nullable(
-    v.object({
-      placeId: placeIdSchema,
-      priceFactor: positiveRangeSchema,
-      medianIncome: positiveRangeSchema,
-    }),
-  ),
+  homeAssumptions: v.nullable(homeAssumptionsSchema),
   updatedAt: timestampSchema,
 });
 
@@ -76,4 +69,10 @@ export function updateProfile(
   return profileStore.saveState({
     profile: { ...profile, ...changes, updatedAt: new Date().toISOString() },
   });
+}
+
+export function changeHomePlace(homePlaceId: string): Promise<boolean> {
+  const profile = requireProfile(profileStore.getState().profile);
+  const currency = getCurrencyForNewHome(profile, homePlaceId, profile.income !== null);
+  return updateProfile({ homePlaceId, currency });
 }

@@ -21,10 +21,13 @@ export interface HomeAssumptions {
   medianIncome: NumberRange;
 }
 
-export interface Profile extends Household {
-  id: string;
+export interface HomeSetup extends Household {
   homePlaceId: string;
   currency: string;
+}
+
+export interface Profile extends HomeSetup {
+  id: string;
   /** Null until the income form is first saved. */
   income: ProfileIncome | null;
   homeAssumptions: HomeAssumptions | null;
