@@ -1,30 +1,29 @@
+import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 
-import type { Decision } from '@/types/decision';
+import type { Decision, DecisionBase, DecisionTerms, DecisionValues } from '@/types/decision';
 
-import { decisionBaseSchema, jobTermsSchema, taxRateSchema } from './commonSchemas';
 import { createPersistedStore } from './createPersistedStore';
-
-const raiseDecisionSchema = v.object({
-  ...decisionBaseSchema.entries,
-  type: v.picklist(['raise', 'promotion']),
-  terms: v.nullable(
-    v.object({
-      currentJob: jobTermsSchema,
-      newJob: jobTermsSchema,
-      taxRate: taxRateSchema,
-      marginalTaxRate: v.nullable(taxRateSchema),
-      inflation: v.pipe(v.number(), v.finite(), v.gtValue(-1)),
-    }),
-  ),
-});
+import { offerDecisionSchema } from './offerDecisionSchema';
+import { raiseDecisionSchema } from './raiseDecisionSchema';
 
 /** `decisions` is ordered from newest to oldest. */
 export const decisionStore = createPersistedStore<{ decisions: Decision[] }>({
   name: 'decisions',
-  schema: v.object({ decisions: v.array(raiseDecisionSchema) }),
+  schema: v.object({
+    decisions: v.array(v.variant('type', [raiseDecisionSchema, offerDecisionSchema])),
+  }),
   initialState: { decisions: [] },
 });
+
+/** Returns the common fields of a new decision, without storing it. */
+export function createDecisionBase(
+  name: string,
+  currency: string,
+): Omit<DecisionBase, 'draftValues'> {
+  const createdAt = new Date().toISOString();
+  return { id: randomUUID(), name, currency, isArchived: false, createdAt, updatedAt: createdAt };
+}
 
 export function useDecision(decisionId: string | undefined): Decision | undefined {
   return decisionStore.useStore((state) => state.decisions.find(({ id }) => id === decisionId));
@@ -39,4 +38,23 @@ export function saveDecision(decision: Decision): Promise<boolean> {
       ? decisions.map((stored) => (stored.id === decision.id ? decision : stored))
       : [decision, ...decisions],
   });
+}
+
+/** Saves `decision` with `terms`, which replace any draft. */
+export function saveDecisionTerms<Edited extends Decision>(
+  decision: Edited,
+  terms: DecisionTerms<Edited>,
+): Promise<boolean> {
+  const updatedAt = new Date().toISOString();
+  const savedDecision: Edited = { ...decision, terms, draftValues: undefined, updatedAt };
+  return saveDecision(savedDecision);
+}
+
+/** Saves `decision` with `draftValues`, and leaves its terms unchanged. */
+export function saveDecisionDraft<Edited extends Decision>(
+  decision: Edited,
+  draftValues: DecisionValues<Edited> | undefined,
+): Promise<boolean> {
+  const savedDecision: Edited = { ...decision, draftValues };
+  return saveDecision(savedDecision);
 }

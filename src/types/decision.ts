@@ -1,4 +1,8 @@
+import type { RaiseValues } from './formValues';
 import type { JobTerms } from './job';
+import type { OfferDecision } from './offer';
+
+export const MAX_DECISION_NAME_LENGTH = 60;
 
 export interface DecisionBase {
   /** A random UUID. It is the only part of a decision that the server receives. */
@@ -6,6 +10,8 @@ export interface DecisionBase {
   name: string;
   /** The currency of today's pay and of the result. */
   currency: string;
+  /** The text of an unfinished form, or of edits that have not been saved to `terms`. */
+  draftValues?: object;
   isArchived: boolean;
   createdAt: string;
   updatedAt: string;
@@ -25,8 +31,12 @@ export interface RaiseDecision extends DecisionBase {
   type: 'raise' | 'promotion';
   /** Null for a draft, and for the decision of a restored kit until its figures are entered. */
   terms: RaiseTerms | null;
+  draftValues?: RaiseValues;
 }
 
-export type Decision = RaiseDecision;
+export type Decision = RaiseDecision | OfferDecision;
 
-export type DecisionStatus = 'draft' | 'saved' | 'kitPurchased' | 'archived';
+export type DecisionTerms<Edited extends Decision> = NonNullable<Edited['terms']>;
+export type DecisionValues<Edited extends Decision> = NonNullable<Edited['draftValues']>;
+
+export type DecisionStatus = 'draft' | 'saved' | 'purchasePending' | 'kitPurchased' | 'archived';

@@ -3,7 +3,7 @@ import type { NumberLocale } from '@/types/numberLocale';
 import { getNumberFormat } from './numberFormat';
 
 /** The most fraction digits that any field accepts. */
-const MAX_FRACTION_DIGITS = 3;
+export const MAX_INPUT_FRACTION_DIGITS = 3;
 
 /** Formats `value` as the text of a field. `parseDecimalInput` reads the text back as `value`. */
 export function formatDecimalInput(
@@ -11,7 +11,7 @@ export function formatDecimalInput(
   { languageTag, decimalSeparator }: NumberLocale,
   minimumFractionDigits = 0,
 ): string {
-  const options = { minimumFractionDigits, maximumFractionDigits: MAX_FRACTION_DIGITS };
+  const options = { minimumFractionDigits, maximumFractionDigits: MAX_INPUT_FRACTION_DIGITS };
   const numberFormat = getNumberFormat(languageTag, options);
   if (numberFormat.format(0.5).includes(decimalSeparator)) return numberFormat.format(value);
 

@@ -1,0 +1,124 @@
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText, getMaxFontScale } from '@/components/AppText';
+import type { FieldProps } from '@/components/Field';
+import { TextField } from '@/components/TextField';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
+import { useNumberField } from '@/hooks/useNumberField';
+import { useAreAmountsHidden } from '@/store/preferencesStore';
+import { colors, fonts, spacing, typography } from '@/theme';
+import { estimateTextWidth } from '@/utils/estimateTextWidth';
+import { HIDDEN_AMOUNT } from '@/utils/formatter';
+
+/** The decimal keypad has no minus key. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const MIN_FONT_SIZE = 11;
+const TEXT_VARIANTS = { compact: 'button', regular: 'button', large: 'title' } as const;
+
+export interface NumberFieldProps extends Omit<FieldProps, 'error'> {
+  name: string;
+  /** Makes the field an amount: it shows the symbol, and is masked while amounts are hidden. */
+  currency?: string;
+  unit?: string;
+  placeholder?: string;
+  size?: keyof typeof TEXT_VARIANTS;
+  isSigned?: boolean;
+  isLocked?: boolean;
+  autoFocus?: boolean;
+  /** Called for the user's edits only. */
+  onEdit?: (text: string) => void;
+  /** Receives the error instead of the field showing it, where the field is too narrow for it. */
+  onErrorChange?: (error: string | undefined) => void;
+}
+
+/** A numeric field of the surrounding LiveFormProvider. Its text shrinks to fit. */
+export function NumberField({
+  name,
+  currency,
+  unit,
+  placeholder,
+  size = 'regular',
+  isSigned = false,
+  isLocked = false,
+  onEdit,
+  onErrorChange,
+  ...fieldProps
+}: NumberFieldProps): ReactElement {
+  const formatter = useFormatter();
+  const field = useNumberField(name, currency);
+  const isHidden = useAreAmountsHidden() && currency !== undefined;
+  // `secureTextEntry` would offer the amount to password managers, so the placeholder masks it.
+  const isMasked = isHidden && !field.isFocused && field.text !== '';
+
+  const variant = TEXT_VARIANTS[size];
+  const { width, onLayout } = useLayoutWidth(Infinity);
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const fittedFontSize = Math.max(MIN_FONT_SIZE, width / estimateTextWidth(field.text, 1));
+  const fontSize = Math.min(typography[variant].fontSize * fontScale, fittedFontSize);
+
+  // A message can quote the amount.
+  const error = isMasked && field.error !== undefined ? 'Check this amount.' : field.error;
+  useEffect(() => onErrorChange?.(error), [error, onErrorChange]);
+
+  useEffect(() => {
+    if (isHidden) Keyboard.dismiss();
+  }, [isHidden]);
+
+  function editText(text: string): void {
+    field.changeText(text);
+    onEdit?.(text);
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      value={isMasked ? '' : field.text}
+      placeholder={isMasked ? HIDDEN_AMOUNT : placeholder}
+      error={onErrorChange ? undefined : error}
+      isInvalid={error !== undefined}
+      accessibilityHint={error ?? [unit, fieldProps.hint].filter(Boolean).join('. ')}
+      readOnly={isLocked}
+      keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      autoComplete="off"
+      autoCorrect={false}
+      selectTextOnFocus
+      allowFontScaling={false}
+      onChangeText={editText}
+      onFocus={field.handleFocus}
+      onBlur={field.handleBlur}
+      onLayout={onLayout}
+      prefix={
+        currency !== undefined && (
+          <AppText
+            aria-hidden
+            variant={variant}
+            color={isLocked ? 'textMuted' : 'accent'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {formatter.getCurrencySymbol(currency)}
+          </AppText>
+        )
+      }
+      suffix={
+        unit !== undefined && (
+          <AppText aria-hidden variant="small" color="textMuted" maxFontSizeMultiplier={1.4}>
+            {unit}
+          </AppText>
+        )
+      }
+      boxStyle={[styles[size], isLocked && styles.lockedBox]}
+      style={[styles.input, isLocked && styles.lockedInput, { fontSize }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { gap: 2, paddingLeft: spacing.medium, paddingRight: spacing.extraSmall },
+  regular: {},
+  large: { minHeight: 68 },
+  lockedBox: { borderColor: colors.border, backgroundColor: colors.surface },
+  input: { fontFamily: fonts.semibold, fontVariant: ['tabular-nums'] },
+  lockedInput: { color: colors.textMuted },
+});

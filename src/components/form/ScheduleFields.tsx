@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Columns } from '@/components/Columns';
+import { RowCard } from '@/components/RowGroup';
+import { Stepper } from '@/components/Stepper';
+import { type JobName, useDayFields } from '@/hooks/useJobFields';
+
+import { NumberField } from './NumberField';
+
+/** The hours, commute, workdays and remote days of the job at `name`. */
+export function ScheduleFields({ name }: { name: JobName }): ReactElement {
+  const { workdays, remoteDays } = useDayFields(name);
+
+  return (
+    <>
+      <Columns>
+        <NumberField name={`${name}.weeklyHours`} label="Work hours" unit="h a week" />
+        <NumberField name={`${name}.commuteMinDaily`} label="Round-trip commute" unit="min a day" />
+      </Columns>
+      <RowCard>
+        <Stepper label="Workdays" caption="Each week" {...workdays} />
+        <Stepper label="Remote days" caption="Workdays with no commute" {...remoteDays} />
+      </RowCard>
+    </>
+  );
+}

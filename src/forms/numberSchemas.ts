@@ -1,0 +1,96 @@
+import Big from 'big.js';
+import * as v from 'valibot';
+
+import type { NumberRange } from '@/types/estimate';
+import type { RangeValues } from '@/types/formValues';
+import type { NumberLocale } from '@/types/numberLocale';
+import { formatDecimalInput } from '@/utils/formatDecimalInput';
+import { type DecimalInputError, parseDecimalInput } from '@/utils/parseDecimalInput';
+
+import type { NumberRule } from './limits';
+
+export type NumberSchema = v.GenericSchema<string, number>;
+
+function describeRule(rule: NumberRule, locale: NumberLocale): string {
+  return rule.describeLimits(
+    formatDecimalInput(rule.min, locale),
+    formatDecimalInput(rule.max, locale),
+  );
+}
+
+function describeFractionLimit(maxFractionDigits: number): string {
+  if (maxFractionDigits === 0) return 'Enter a whole number.';
+  return `Use at most ${maxFractionDigits} decimal ${maxFractionDigits === 1 ? 'place' : 'places'}.`;
+}
+
+function describeError(error: DecimalInputError, rule: NumberRule, locale: NumberLocale): string {
+  switch (error.code) {
+    case 'empty':
+      return rule.emptyMessage ?? describeRule(rule, locale);
+    case 'tooLong':
+      return describeRule(rule, locale);
+    case 'notANumber':
+      return 'Enter one number, in digits only.';
+    case 'invalidGrouping':
+      return 'Check the separators, or leave them out.';
+    case 'tooManyFractionDigits':
+      return describeFractionLimit(rule.maxFractionDigits);
+    case 'ambiguous': {
+      const groupedText = formatDecimalInput(error.groupedValue, locale);
+      const decimalText = formatDecimalInput(error.decimalValue, locale);
+      return `Is that ${groupedText} or ${decimalText}? Type the one you mean.`;
+    }
+  }
+}
+
+/** Converts the text of a field to a number within the limits of `rule`. */
+export function createNumberSchema(rule: NumberRule, locale: NumberLocale): NumberSchema {
+  const { decimalSeparator } = locale;
+  const { min, max, maxFractionDigits } = rule;
+
+  return v.pipe(
+    v.string(),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      const result = parseDecimalInput(dataset.value, { decimalSeparator, maxFractionDigits });
+      if ('error' in result) {
+        addIssue({ message: describeError(result.error, rule, locale) });
+        return NEVER;
+      }
+      if (result.value < min || result.value > max) {
+        addIssue({ message: describeRule(rule, locale) });
+        return NEVER;
+      }
+      return result.value;
+    }),
+  );
+}
+
+/** Converts a typed percentage to a fraction. */
+export function createPercentSchema(rule: NumberRule, locale: NumberLocale): NumberSchema {
+  return v.pipe(
+    createNumberSchema(rule, locale),
+    v.transform((percentage) => Big(percentage).div(100).toNumber()),
+  );
+}
+
+/** Converts blank text to null, and any other text with `schema`. */
+export function allowBlank(schema: NumberSchema): v.GenericSchema<string, number | null> {
+  const blankSchema = v.pipe(
+    v.string(),
+    v.transform(() => null),
+  );
+  return v.lazy((text) => (String(text).trim() === '' ? blankSchema : schema));
+}
+
+/** Converts two fields to a range. A minimum above the maximum is an error of `min`. */
+export function createRangeSchema(
+  boundSchema: NumberSchema,
+): v.GenericSchema<RangeValues, NumberRange> {
+  return v.pipe(
+    v.object({ min: boundSchema, max: boundSchema }),
+    v.forward(
+      v.check(({ min, max }) => min <= max, 'The lowest cannot be above the highest.'),
+      ['min'],
+    ),
+  );
+}

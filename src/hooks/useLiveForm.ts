@@ -1,0 +1,60 @@
+import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+
+import { createFormParser, type ParseResult, type SchemaFactory } from '@/forms/formParser';
+
+export interface ParseResultStore<Output> {
+  getResult: () => ParseResult<Output>;
+  subscribe: (listener: () => void) => () => void;
+}
+
+export interface LiveForm<Values extends FieldValues, Output> extends ParseResultStore<Output> {
+  methods: UseFormReturn<Values>;
+}
+
+export const ParseResultContext = createContext<ParseResultStore<unknown> | null>(null);
+
+/**
+ * Creates a form whose output and errors derive synchronously from its values. A resolver is not
+ * used because it is asynchronous and refreshes only the error of the edited field. The caller
+ * does not re-render on a keystroke. `createSchema` must be memoized.
+ */
+export function useLiveForm<Values extends FieldValues, Output>(
+  defaultValues: DefaultValues<Values>,
+  createSchema: SchemaFactory<Values, Output>,
+): LiveForm<Values, Output> {
+  const methods = useForm<Values>({ defaultValues });
+
+  return useMemo(() => {
+    const parseValues = createFormParser(createSchema);
+    return {
+      methods,
+      getResult: () => parseValues(methods.getValues()),
+      subscribe: (callback) => methods.subscribe({ formState: { values: true }, callback }),
+    };
+  }, [methods, createSchema]);
+}
+
+/** Re-renders the caller only when the value that `select` returns changes identity. */
+export function useParseResult<Output, Selection>(
+  form: ParseResultStore<Output>,
+  select: (result: ParseResult<Output>) => Selection,
+): Selection {
+  return useSyncExternalStore(form.subscribe, () => select(form.getResult()));
+}
+
+/** Returns the parsed values, or null while any field is invalid. */
+export function useParsedValues<Output>(form: ParseResultStore<Output>): Output | null {
+  return useParseResult(form, ({ output }) => output);
+}
+
+/** Returns the dot path of the first invalid field, or undefined when the form is valid. */
+export function useFirstInvalidField(form: ParseResultStore<unknown>): string | undefined {
+  return useParseResult(form, ({ errors }) => Object.keys(errors)[0]);
+}
+
+export function useFieldError(name: string): string | undefined {
+  const form = use(ParseResultContext);
+  if (form === null) throw new Error(`Field name=${name} is outside a LiveFormProvider`);
+  return useParseResult(form, ({ errors }) => errors[name]);
+}

@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { formatAmountInput } from '@/forms/fieldText';
+import { formatDecimalInput, MAX_INPUT_FRACTION_DIGITS } from '@/utils/formatDecimalInput';
+import { parseDecimalInput } from '@/utils/parseDecimalInput';
+
+import { useFieldError } from './useLiveForm';
+import { useNumberLocale } from './useNumberLocale';
+
+/** A half-typed number such as "1,200,0" is invalid, so its error waits for a pause in typing. */
+const ERROR_DELAY_MS = 900;
+
+interface NumberFieldState {
+  text: string;
+  /** The error to display, which can lag behind the form's validity. */
+  error: string | undefined;
+  isFocused: boolean;
+  changeText: (text: string) => void;
+  handleFocus: () => void;
+  handleBlur: () => void;
+}
+
+export function useNumberField(name: string, currency: string | undefined): NumberFieldState {
+  const locale = useNumberLocale();
+  const { field } = useController<Record<string, string>>({ name });
+  const error = useFieldError(name);
+  const [focusState, setFocusState] = useState<'untouched' | 'focused' | 'blurred'>('untouched');
+  const [debouncedError, setDebouncedError] = useState(error);
+  const text = field.value;
+
+  useEffect(() => {
+    if (error === debouncedError) return;
+    const timer = setTimeout(() => setDebouncedError(error), ERROR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text, error, debouncedError]);
+
+  function isErrorVisible(): boolean {
+    if (text.trim() === '') return focusState === 'blurred';
+    return focusState !== 'focused' || error === debouncedError;
+  }
+
+  /** Rewrites valid text in the device's format, which shows the user how it was read. */
+  function handleBlur(): void {
+    setFocusState('blurred');
+    const result = parseDecimalInput(text, {
+      decimalSeparator: locale.decimalSeparator,
+      maxFractionDigits: MAX_INPUT_FRACTION_DIGITS,
+    });
+    if (error !== undefined || 'error' in result) return;
+    field.onChange(
+      currency === undefined
+        ? formatDecimalInput(result.value, locale)
+        : formatAmountInput(result.value, { locale, currency }),
+    );
+  }
+
+  return {
+    text,
+    error: isErrorVisible() ? error : undefined,
+    isFocused: focusState === 'focused',
+    changeText: field.onChange,
+    handleFocus: () => setFocusState('focused'),
+    handleBlur,
+  };
+}
