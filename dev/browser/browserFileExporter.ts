@@ -1,4 +1,5 @@
 import type { FileExporter } from '@/services/fileExporter';
+import { embedFonts } from '@/services/pdfFonts';
 import { captureRef } from 'react-native-view-shot';
 
 const PRINT_FRAME_ID = 'print-frame';
@@ -21,7 +22,7 @@ export const browserFileExporter: FileExporter = {
     const frame = document.createElement('iframe');
     frame.id = PRINT_FRAME_ID;
     frame.style.cssText = 'position: fixed; visibility: hidden';
-    frame.srcdoc = html;
+    frame.srcdoc = await embedFonts(html, async ({ uri }) => uri);
     frame.onload = () => frame.contentWindow?.print();
     document.body.append(frame);
   },

@@ -2,8 +2,9 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 export interface PdfDocument {
+  /** It can use the font families Inter and Cinzel, which the exporter embeds. */
   html: string;
-  /** Page size in points. */
+  /** Page size in whole points. */
   width: number;
   height: number;
 }

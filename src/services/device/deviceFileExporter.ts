@@ -1,9 +1,14 @@
+import type { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
 import type { FileExporter } from '../fileExporter';
+import { embedFonts } from '../pdfFonts';
+
+/** Without it, Android's web view applies the system text size, which overflows a fixed page. */
+const PDF_TEXT_ZOOM_PERCENT = 100;
 
 function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
@@ -18,6 +23,13 @@ async function moveToExportDirectory(sourceUri: string, fileName: string): Promi
   return destination.uri;
 }
 
+/** The print web view on iOS cannot load local files, so a font is passed as a data URL. */
+async function readFontAsDataUrl(asset: Asset): Promise<string> {
+  const { localUri, name } = await asset.downloadAsync();
+  if (localUri === null) throw new Error(`localUri is null for font asset name=${name}`);
+  return `data:font/ttf;base64,${await new File(localUri).base64()}`;
+}
+
 export const deviceFileExporter: FileExporter = {
   async shareImage(viewRef) {
     const capturedUri = await captureRef(viewRef, { format: 'png' });
@@ -25,8 +37,13 @@ export const deviceFileExporter: FileExporter = {
     await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 
-  async sharePdf(pdfDocument) {
-    const printedFile = await printToFileAsync(pdfDocument);
+  async sharePdf({ html, width, height }) {
+    const printedFile = await printToFileAsync({
+      html: await embedFonts(html, readFontAsDataUrl),
+      width,
+      height,
+      textZoom: PDF_TEXT_ZOOM_PERCENT,
+    });
     const uri = await moveToExportDirectory(printedFile.uri, 'Wagedial-Decision-Kit.pdf');
     await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
