@@ -25,15 +25,18 @@ interface HeroSceneProps {
   lighting: Lighting;
   skyHeight: number;
   waterHeight: number;
+  /** A view that covers the scene, behind the dial. */
+  overlay?: ReactNode;
   /** A dial. Its canvas, which includes the glow, stands on the waterline. */
   children?: ReactNode;
 }
 
 /** The tall scene with a dial above the bridge. */
-export function HeroScene({ children, ...sceneProps }: HeroSceneProps): ReactElement {
+export function HeroScene({ overlay, children, ...sceneProps }: HeroSceneProps): ReactElement {
   return (
     <View style={styles.scene}>
       <Scene {...sceneProps}>{sceneProps.lighting === 'dusk' && <Train />}</Scene>
+      {overlay}
       <View style={[styles.dial, { bottom: sceneProps.waterHeight }]}>{children}</View>
     </View>
   );

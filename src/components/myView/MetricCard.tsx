@@ -1,0 +1,92 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { TickMeter } from '@/components/charts/TickMeter';
+import { FittedText } from '@/components/FittedText';
+import { FormulaButton } from '@/components/formula/FormulaButton';
+import { Icon } from '@/components/Icon';
+import { spacing, type Tone, tones } from '@/theme';
+import type { Estimate } from '@/types/estimate';
+
+/** A longer prefix and figure do not fit on one line, so the prefix goes above the figure. */
+const MAX_INLINE_CHARACTER_COUNT = 10;
+/** A longer prefix and figure need the icon's space, as does any figure on a narrower window. */
+const MAX_CHARACTER_COUNT_WITH_ICON = 7;
+const MIN_WINDOW_WIDTH_WITH_ICON = 375;
+
+interface MetricCardProps {
+  title: string;
+  tone: Tone;
+  icon: LucideIcon;
+  prefix?: string;
+  figure: string;
+  caption: string;
+  meterValue: Estimate;
+  meterMax: number;
+  onPress: () => void;
+}
+
+export function MetricCard({
+  title,
+  tone,
+  icon,
+  prefix = '',
+  figure,
+  caption,
+  meterValue,
+  meterMax,
+  onPress,
+}: MetricCardProps): ReactElement {
+  const { foreground } = tones[tone];
+  const label = `${title}: ${[prefix, figure, caption].join(' ').trim()}`;
+  const characterCount = prefix.length + figure.length;
+  const isInline = characterCount <= MAX_INLINE_CHARACTER_COUNT;
+  const hasIcon =
+    useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_ICON &&
+    characterCount <= MAX_CHARACTER_COUNT_WITH_ICON;
+
+  return (
+    <FormulaButton label={label} onPress={onPress} style={styles.button}>
+      <Card tone={tone} style={styles.card}>
+        <AppText variant="small" weight="medium" color={foreground}>
+          {title}
+        </AppText>
+        <View style={isInline && styles.figureRow}>
+          {prefix !== '' && (
+            <AppText
+              weight="semibold"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.4}
+              style={styles.prefix}
+            >
+              {prefix}
+            </AppText>
+          )}
+          <FittedText variant="title" style={isInline && styles.figure}>
+            {figure}
+          </FittedText>
+          {hasIcon && <Icon icon={icon} color={foreground} size={18} />}
+        </View>
+        <View aria-hidden style={styles.meter}>
+          <TickMeter value={meterValue} max={meterMax} color={foreground} label={label} />
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      </Card>
+    </FormulaButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: 2, padding: spacing.cardGap },
+  figureRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  // The padding puts the prefix on the figure's baseline.
+  prefix: { paddingTop: spacing.small },
+  figure: { flex: 1 },
+  meter: { marginBottom: spacing.extraSmall },
+});

@@ -1,0 +1,38 @@
+import { getBounds, isRange } from '@/calculations/estimate';
+import type { Estimate } from '@/types/estimate';
+import type { IncomeOverview } from '@/types/incomeOverview';
+import type { Formatter } from '@/utils/formatter';
+
+const SMALLEST_MULTIPLE = 0.1;
+
+export function formatMedianMultiple(multiple: Estimate, { formatNumber }: Formatter): string {
+  const { min, max } = getBounds(multiple);
+  if (max < SMALLEST_MULTIPLE) return `under ${formatNumber(SMALLEST_MULTIPLE, 1)}`;
+  if (min < SMALLEST_MULTIPLE) return formatNumber(multiple, 2);
+  return formatNumber(multiple, min < 10 ? 1 : 0);
+}
+
+/** Says only what holds for the whole of `percentile`. */
+export function getLensHeadline(percentile: Estimate): string {
+  const { min, max } = getBounds(percentile);
+  if (min >= 90) return 'Far above the middle';
+  if (max <= 10) return 'Far below the middle';
+  if (min >= 75) return 'Well above the middle';
+  if (max <= 25) return 'Well below the middle';
+  if (min >= 55) return max < 75 ? 'A little above the middle' : 'Above the middle';
+  if (max <= 45) return min > 25 ? 'A little below the middle' : 'Below the middle';
+  if (min > 45) return max < 55 ? 'Close to the middle' : 'Near or above the middle';
+  return max < 55 ? 'Near or below the middle' : 'On either side of the middle';
+}
+
+export function describeMedianMultiple(
+  { home: { place }, incomeLens: { medianMultiple } }: IncomeOverview,
+  formatter: Formatter,
+): string {
+  const model = place.profile
+    ? `In the ${place.name} model`
+    : `On national figures (${place.country.name})`;
+  const qualifier = isRange(medianMultiple) || medianMultiple < SMALLEST_MULTIPLE ? '' : 'about ';
+  const multiple = qualifier + formatMedianMultiple(medianMultiple, formatter);
+  return `${model}, an income like yours is ${multiple} times the median.`;
+}
