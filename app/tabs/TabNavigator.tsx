@@ -9,6 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppHeader } from '@/components/AppHeader';
 import { screenStyles } from '@/components/Screen';
 import { TabBarItem } from '@/components/TabBarItem';
+import { useTwinBadgeCount } from '@/hooks/twin/useTwinBadgeCount';
+import { useTwinConnection } from '@/hooks/twin/useTwinConnection';
 import { colors } from '@/theme';
 import type { TabParamList } from '@/types/navigation';
 
@@ -27,6 +29,8 @@ const TABS = [
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const twinBadgeCount = useTwinBadgeCount();
+
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, label, icon }, index) => (
@@ -35,7 +39,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           label={label}
           icon={icon}
           isSelected={state.index === index}
-          badgeCount={0}
+          badgeCount={name === 'Twin' ? twinBadgeCount : 0}
           onPress={() => navigation.navigate(name)}
         />
       ))}
@@ -44,6 +48,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 }
 
 export function TabNavigator(): ReactElement {
+  // The tabs stay mounted below every other screen, so the connection serves those too.
+  useTwinConnection();
+
   return (
     <View style={screenStyles.screen}>
       <AppHeader />

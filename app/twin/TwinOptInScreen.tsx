@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { OptInForm } from '@/components/twin/OptInForm';
+import { TwinStackScreen } from '@/components/twin/TwinStackScreen';
 
 export function TwinOptInScreen(): ReactElement {
-  return <View />;
+  return (
+    <TwinStackScreen
+      title="Your journey"
+      renderContent={(hub) => <OptInForm sharedBand={hub.journeyBand} />}
+    />
+  );
 }

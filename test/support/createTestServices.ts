@@ -6,6 +6,8 @@ import { createSessionStore } from '@/services/sessionStore';
 
 import { buildAccount, buildSession, createMockIdentityProvider } from './account';
 import { TIMESTAMP } from './factories';
+import { createFakeEmitter } from './fakeEmitter';
+import { createMockTwinApi } from './twinFactories';
 import { createMemoryTokenStorage } from '../../dev/memoryTokenStorage';
 
 /** Every call is a mock that succeeds, for an account without purchases. */
@@ -23,6 +25,7 @@ export function createMockApiClient(overrides: Partial<ApiClient> = {}): ApiClie
       purchasedAt: TIMESTAMP,
     })),
     listPurchases: jest.fn().mockResolvedValue([]),
+    ...createMockTwinApi(),
     ...overrides,
   };
 }
@@ -32,6 +35,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     sessionStore: createSessionStore(createMemoryTokenStorage()),
     apiClient: createMockApiClient(),
+    realtimeClient: createFakeEmitter(),
     fileExporter: {
       shareImage: jest.fn().mockResolvedValue(undefined),
       sharePdf: jest.fn().mockResolvedValue(undefined),

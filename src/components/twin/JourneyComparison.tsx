@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { JourneyBand, Member } from '@/services/api/twinTypes';
+import { CAREER_STAGE_TEXT } from '@/text/twin/journey';
+import { colors, radii, spacing } from '@/theme';
+
+import { BandMeter } from './BandMeter';
+import { MEMBER_TINTS } from './memberTints';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Divider } from '../RowGroup';
+import { SplitRow } from '../SplitRow';
+
+export type Journeys = Record<Member, JourneyBand>;
+
+function MemberValue({ member, value }: { member: Member; value: string }): ReactElement {
+  return (
+    <View style={styles.value}>
+      <View style={[styles.dot, { backgroundColor: colors[MEMBER_TINTS[member]] }]} />
+      <AppText variant="bodyCompact" weight="medium">
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+function ComparisonRow({ label, you, twin }: Record<'label' | Member, string>): ReactElement {
+  return (
+    <SplitRow accessible aria-label={`${label}. You: ${you}. Twin: ${twin}.`}>
+      <AppText variant="small" color="textSecondary">
+        {label}
+      </AppText>
+      <SplitRow style={styles.values}>
+        <MemberValue member="you" value={you} />
+        <MemberValue member="twin" value={twin} />
+      </SplitRow>
+    </SplitRow>
+  );
+}
+
+interface JourneyComparisonProps {
+  title: string;
+  journeys: Journeys;
+}
+
+export function JourneyComparison({
+  title,
+  journeys: { you, twin },
+}: JourneyComparisonProps): ReactElement {
+  return (
+    <Card>
+      <SplitRow>
+        <AppText role="heading" variant="subheading">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          Income band
+        </AppText>
+      </SplitRow>
+      <View style={styles.meters}>
+        <BandMeter member="you" incomeBand={you.incomeBand} />
+        <BandMeter member="twin" incomeBand={twin.incomeBand} />
+      </View>
+      <Divider />
+      <ComparisonRow label="Region" you={you.region} twin={twin.region} />
+      <Divider />
+      <ComparisonRow
+        label="Career stage"
+        you={CAREER_STAGE_TEXT[you.careerStage].label}
+        twin={CAREER_STAGE_TEXT[twin.careerStage].label}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  meters: { gap: spacing.small },
+  values: { maxWidth: '100%' },
+  value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
+});

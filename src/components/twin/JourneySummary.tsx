@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CareerStage, JourneyBand } from '@/services/api/twinTypes';
+import { CAREER_STAGE_TEXT, formatIncomeBand } from '@/text/twin/journey';
+
+import { Card } from '../Card';
+import { MetricStrip } from '../MetricStrip';
+
+interface JourneySummaryProps extends Omit<JourneyBand, 'careerStage'> {
+  /** Null until the user chooses one. */
+  careerStage: CareerStage | null;
+}
+
+export function JourneySummary({
+  incomeBand,
+  region,
+  careerStage,
+}: JourneySummaryProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <MetricStrip
+        metrics={[
+          { label: 'Income band', value: formatIncomeBand(incomeBand) },
+          { label: 'Region', value: region },
+          {
+            label: 'Career stage',
+            value: careerStage ? CAREER_STAGE_TEXT[careerStage].label : '–',
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+});

@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, type Tone, tones } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
+import { Touchable } from '../Touchable';
+
+interface NoticeLinkProps {
+  tone: Tone;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  onPress: () => void;
+}
+
+/** A notice about something that needs the user, which opens it when pressed. */
+export function NoticeLink({ tone, icon, title, message, onPress }: NoticeLinkProps): ReactElement {
+  return (
+    <Touchable label={title} accessibilityHint={message} onPress={onPress}>
+      <Card tone={tone} style={styles.card}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.text}>
+          <AppText variant="bodyCompact" weight="semibold">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+            {message}
+          </AppText>
+        </View>
+        <Icon icon={ChevronRight} color={tones[tone].foreground} size={18} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.medium,
+    borderRadius: radii.banner,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { MatchIllustration } from '../MatchIllustration';
+
+const TITLE = 'This match has ended';
+
+export function MatchEndedView(): ReactElement {
+  const navigation = useNavigation();
+  useAnnouncement(TITLE);
+
+  return (
+    <Screen>
+      <EmptyState
+        illustration={<MatchIllustration scene="idle" />}
+        title={TITLE}
+        message="Its thread and room are closed for both of you. You can still block or report from Safety."
+      >
+        <Button
+          label="Back to Member Twin"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Twin' }, { pop: true })}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { useIsHeightCompact } from '@/hooks/twin/useIsHeightCompact';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Catalogue, Room, TwinMessage } from '@/services/api/twinTypes';
+import { spacing } from '@/theme';
+
+import { ComposerBar } from './ComposerBar';
+import { MessageList } from './MessageList';
+import { PromptComposer } from './PromptComposer';
+import { ReplyPicker } from './ReplyPicker';
+import { RoomProgress } from './RoomProgress';
+import { UnansweredNotice } from './UnansweredNotice';
+import { MatchIllustration } from '../MatchIllustration';
+
+const CLOSED_TEXT = 'This room is closed. Your thread stays open.';
+
+const INTRODUCTIONS: Record<Room['role'], { title: string; message: string }> = {
+  buyer: {
+    title: 'Think it through together',
+    message: 'Fixed prompts lead from weighing the offer to making the choice.',
+  },
+  guest: {
+    title: 'Your twin has a decision to make',
+    message: 'Their prompts will appear here. Replying is free, and always up to you.',
+  },
+};
+
+function PrivacyBanner(): ReactElement {
+  return (
+    <Banner
+      tone="positive"
+      icon={LockKeyhole}
+      title="Inputs not shared"
+      message="Pay, hours and the kit stay out of this room."
+    />
+  );
+}
+
+interface RoomViewProps {
+  room: Room;
+  catalogue: Catalogue;
+  onCloseRoom: () => void;
+}
+
+export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): ReactElement {
+  const isBannerPinned = !useIsHeightCompact();
+  const [promptToAnswer, setPromptToAnswer] = useState<TwinMessage | null>(null);
+  const isOpen = room.state === 'open';
+  useAnnouncement(isOpen ? null : CLOSED_TEXT);
+
+  function renderComposer(): ReactElement {
+    if (!isOpen) return <ComposerBar caption={CLOSED_TEXT} />;
+    if (room.role === 'buyer') return <PromptComposer room={room} catalogue={catalogue} />;
+    if (promptToAnswer !== null) {
+      return (
+        <ReplyPicker
+          catalogue={catalogue}
+          question={promptToAnswer}
+          onClose={() => setPromptToAnswer(null)}
+        />
+      );
+    }
+    return (
+      <ComposerBar caption="Your twin sends the prompts. Replies are always free.">
+        <UnansweredNotice
+          catalogue={catalogue}
+          unansweredQuestions={room.messages.filter(({ awaitsReply }) => awaitsReply)}
+          onReply={setPromptToAnswer}
+        />
+      </ComposerBar>
+    );
+  }
+
+  return (
+    <>
+      {isBannerPinned && (
+        <View style={styles.pinnedBanner}>
+          <PrivacyBanner />
+        </View>
+      )}
+      <RoomProgress room={room} onCloseRoom={onCloseRoom} />
+      <MessageList
+        messages={[...room.messages].reverse()}
+        catalogue={catalogue}
+        onReply={isOpen ? setPromptToAnswer : undefined}
+        header={
+          <View style={styles.listHeader}>
+            {!isBannerPinned && <PrivacyBanner />}
+            {isOpen && room.messages.length === 0 && (
+              <EmptyState
+                tone="model"
+                illustration={<MatchIllustration scene="matched" size="compact" />}
+                {...INTRODUCTIONS[room.role]}
+              />
+            )}
+          </View>
+        }
+      />
+      {renderComposer()}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinnedBanner: {
+    paddingTop: spacing.cardPadding,
+    paddingBottom: spacing.extraSmall,
+    paddingHorizontal: spacing.screenPadding,
+  },
+  listHeader: { gap: spacing.cardGap },
+});
