@@ -1,0 +1,26 @@
+import { test } from '@playwright/test';
+
+import { getButton, openApp } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { chooseHomePlace } from '../support/onboarding';
+
+test('onboarding', async ({ page }) => {
+  await openApp(page);
+  await captureScreen(page, 'welcome');
+
+  await getButton(page, 'Get started').click();
+  await captureScreen(page, 'method-limits');
+
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Continue').click();
+  await captureScreen(page, 'home-setup-empty');
+
+  await chooseHomePlace(page, 'New York');
+  await captureScreen(page, 'home-setup');
+
+  await chooseHomePlace(page, 'Ho Chi Minh');
+  await captureScreen(page, 'home-setup-unprofiled');
+
+  await getButton(page, 'Go to My View').click();
+  await captureScreen(page, 'my-view-empty');
+});
