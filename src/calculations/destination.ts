@@ -1,15 +1,22 @@
 import { getPlace } from '@/data/places';
 import type { Baseline } from '@/types/baseline';
 import type { DestinationResult } from '@/types/destination';
+import type { Estimate } from '@/types/estimate';
 import type { PlaceAssumptions } from '@/types/placeAssumptions';
 
 import { calculateBuyingPower } from './buyingPower';
-import { convertCurrency, getExchangeRate } from './currency';
+import { convertCurrency } from './currency';
 import { mapEstimate, multiplyEstimates } from './estimate';
 import { createHomeModel } from './home';
 import { calculateNetIncome, createJob } from './job';
 import { calculatePlacePrices } from './placePrices';
 import { calculateRelativeChange } from './raise';
+
+export function calculateHomeBuyingPower(baseline: Baseline): Estimate {
+  const netIncome = calculateNetIncome(createJob(baseline.job, baseline.taxRate));
+  const netIncomeUsd = convertCurrency(netIncome, baseline.currency, 'USD');
+  return calculateBuyingPower(netIncomeUsd, createHomeModel(baseline).priceLevel);
+}
 
 /**
  * Requires `assumptions` that are relative to the home of `baseline`. For $60,000 at 25% tax in
@@ -35,12 +42,8 @@ export function calculateDestinationResult(
   const convertedHomeNetIncome = convertCurrency(homeNetIncome, currency, place.country.currency);
 
   return {
-    exchangeRate: getExchangeRate(currency, place.country.currency),
+    taxRate,
     buyingPower,
-    homeBuyingPower: calculateBuyingPower(
-      convertCurrency(homeNetIncome, currency, 'USD'),
-      home.priceLevel,
-    ),
     // The home price level cancels out, so its range does not widen the change.
     buyingPowerChange: mapEstimate(relativePrice, (price) =>
       calculateRelativeChange(homeNetIncome, netIncome / price),

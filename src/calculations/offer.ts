@@ -1,12 +1,13 @@
 import { getPlace } from '@/data/places';
 import type { Baseline } from '@/types/baseline';
 import type { Estimate } from '@/types/estimate';
+import type { HomeModel } from '@/types/incomeOverview';
 import type { OfferFactor, OfferResult, OfferTerms } from '@/types/offer';
 import type { Place } from '@/types/place';
 
 import { convertCurrency, getExchangeRate } from './currency';
 import { divideEstimates, mapEstimate } from './estimate';
-import { createHomeModel } from './home';
+import { createHomeModel, getHomeAssumptions } from './home';
 import { calculateAnnualHours, calculateLifeHour, calculateNetIncome, createJob } from './job';
 import { calculatePlacePrices } from './placePrices';
 import { calculateRelativeChange } from './raise';
@@ -45,11 +46,20 @@ function measureOffer(terms: OfferTerms, baseline: Baseline, relativePrice: Esti
   };
 }
 
+function createOfferHomeModel({ homePriceFactor }: OfferTerms, baseline: Baseline): HomeModel {
+  if (homePriceFactor === null) return createHomeModel(baseline);
+  const assumptions = getHomeAssumptions(getPlace(baseline.homePlaceId), baseline.homeAssumptions);
+  return createHomeModel({
+    ...baseline,
+    homeAssumptions: { ...assumptions, priceFactor: homePriceFactor },
+  });
+}
+
 /** Measures an offer against the `baseline` with which its `terms` were entered. */
 export function calculateOfferResult(terms: OfferTerms, baseline: Baseline): OfferResult {
   const { relativePrice } = calculatePlacePrices(
     getPlace(terms.placeId),
-    createHomeModel(baseline),
+    createOfferHomeModel(terms, baseline),
     terms.assumedRelativePrice,
   );
   return measureOffer(terms, baseline, relativePrice);

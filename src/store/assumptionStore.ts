@@ -18,3 +18,26 @@ export const assumptionStore = createPersistedStore<{ assumptions: PlaceAssumpti
   schema: v.object({ assumptions: v.array(placeAssumptionsSchema) }),
   initialState: { assumptions: [] },
 });
+
+export function findPlaceAssumptions(
+  placeId: string,
+  homePlaceId: string,
+): PlaceAssumptions | undefined {
+  return assumptionStore
+    .getState()
+    .assumptions.find((stored) => stored.placeId === placeId && stored.homePlaceId === homePlaceId);
+}
+
+function listOtherAssumptions(placeId: string, homePlaceId: string): PlaceAssumptions[] {
+  const excluded = findPlaceAssumptions(placeId, homePlaceId);
+  return assumptionStore.getState().assumptions.filter((stored) => stored !== excluded);
+}
+
+export function savePlaceAssumptions(assumptions: PlaceAssumptions): Promise<boolean> {
+  const others = listOtherAssumptions(assumptions.placeId, assumptions.homePlaceId);
+  return assumptionStore.saveState({ assumptions: [...others, assumptions] });
+}
+
+export function deletePlaceAssumptions(placeId: string, homePlaceId: string): Promise<boolean> {
+  return assumptionStore.saveState({ assumptions: listOtherAssumptions(placeId, homePlaceId) });
+}

@@ -13,6 +13,7 @@ import {
   taxRateSchema,
 } from './commonSchemas';
 import { homeAssumptionsSchema } from './homeAssumptionsSchema';
+import { jobValuesSchema } from './jobValuesSchema';
 
 const baselineSchema = v.object({
   job: jobTermsSchema,
@@ -28,6 +29,18 @@ const offerTermsSchema = v.object({
   currency: currencySchema,
   placeId: placeIdSchema,
   assumedRelativePrice: v.nullable(positiveRangeSchema),
+  homePriceFactor: v.nullable(positiveRangeSchema),
+});
+
+const rangeValuesSchema = v.object({ min: v.string(), max: v.string() });
+
+const offerValuesSchema = v.object({
+  placeId: placeIdSchema,
+  currency: currencySchema,
+  job: jobValuesSchema,
+  taxRate: v.string(),
+  assumedRelativePrice: rangeValuesSchema,
+  homePriceFactor: rangeValuesSchema,
 });
 
 export const offerDecisionSchema = v.pipe(
@@ -36,6 +49,7 @@ export const offerDecisionSchema = v.pipe(
     type: v.literal('offer'),
     baseline: baselineSchema,
     terms: v.nullable(offerTermsSchema),
+    draftValues: v.optional(offerValuesSchema),
     checkedFactors: v.array(v.picklist(OFFER_FACTORS)),
   }),
   v.check(

@@ -1,6 +1,9 @@
+import { getTypicalTaxRate } from '@/data/countries';
+import type { Estimate } from '@/types/estimate';
 import type { ExchangeRate, Place } from '@/types/place';
 import type { Formatter } from '@/utils/formatter';
 
+export const PRICE_FRACTION_DIGITS = 2;
 const EXCHANGE_RATE_SIGNIFICANT_DIGITS = 4;
 
 export const NO_PLACE_FOUND_HINT = 'Try its country, or the nearest large city.';
@@ -30,4 +33,34 @@ export function describeExchangeRate(
 
 export function describePlaceCount(placeCount: number): string {
   return placeCount === 1 ? '1 place' : `${placeCount} places`;
+}
+
+export function describeRelativePrice(relativePrice: Estimate, formatter: Formatter): string {
+  return `${formatter.formatNumber(relativePrice, PRICE_FRACTION_DIGITS)}×`;
+}
+
+/** Returns the hint for a tax rate field: the typical rate in `place`, or that there is none. */
+export function describeTypicalTaxRate(place: Place, formatter: Formatter): string {
+  const taxRate = getTypicalTaxRate(place.country);
+  return taxRate === null
+    ? `No typical rate is built in for ${place.name}. Count income tax and social contributions.`
+    : `Nationally, a single person on average pay has ${formatter.formatPercent(taxRate)} deducted.`;
+}
+
+/** Returns why a comparison of `place` with `homePlace` has low confidence, or null. */
+export function describeLowConfidence(place: Place, homePlace: Place): string | null {
+  if (!place.profile) {
+    return `There is no verified data for ${place.name}, so its ranges rest on assumptions. Real prices and taxes may be quite different.`;
+  }
+  if (!homePlace.profile) {
+    return `There is no verified data for ${homePlace.name}, your home, so every comparison with it is a range.`;
+  }
+  const roughPlace = [place, homePlace].find(({ profile }) => profile?.confidence === 'low');
+  return roughPlace
+    ? `The ${roughPlace.name} profile is modelled from averages. Real pay and prices may be quite different.`
+    : null;
+}
+
+export function describePriceScale(homePlace: Place): string {
+  return `A price level of 1 is the same as in ${homePlace.name}; 2 is twice as expensive.`;
 }

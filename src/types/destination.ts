@@ -1,13 +1,10 @@
 import type { Estimate } from './estimate';
-import type { ExchangeRate } from './place';
 
-/** What today's gross pay means in another place, at that place's assumed tax rate. */
+/** What today's gross pay means in another place, at `taxRate`. */
 export interface DestinationResult {
-  /** Null when the baseline is in the destination's currency. */
-  exchangeRate: ExchangeRate | null;
+  taxRate: number;
   buyingPower: Estimate;
-  homeBuyingPower: Estimate;
-  /** The change from `homeBuyingPower`, as a fraction. */
+  /** The change from Buying Power at home, as a fraction. */
   buyingPowerChange: Estimate;
   /** Null without a rent share. */
   buyingPowerAfterRent: Estimate | null;

@@ -1,6 +1,7 @@
 import type { Baseline } from './baseline';
 import type { DecisionBase } from './decision';
 import type { Estimate, NumberRange } from './estimate';
+import type { JobValues, RangeValues } from './formValues';
 import type { JobTerms } from './job';
 import type { ExchangeRate } from './place';
 
@@ -24,6 +25,18 @@ export interface OfferTerms {
   placeId: string;
   /** Multiples of the baseline's home prices. Null for the home place and for a profiled place. */
   assumedRelativePrice: NumberRange | null;
+  /** Replaces the price factor of an unprofiled home. Null unless the offer's place is profiled. */
+  homePriceFactor: NumberRange | null;
+}
+
+/** The text of the Offer Reader's form. `taxRate` is a percentage. */
+export interface OfferValues {
+  placeId: string;
+  currency: string;
+  job: JobValues;
+  taxRate: string;
+  assumedRelativePrice: RangeValues;
+  homePriceFactor: RangeValues;
 }
 
 export interface OfferDecision extends DecisionBase {
@@ -31,6 +44,7 @@ export interface OfferDecision extends DecisionBase {
   baseline: Baseline;
   /** Null for a draft. */
   terms: OfferTerms | null;
+  draftValues?: OfferValues;
   checkedFactors: OfferFactor[];
 }
 

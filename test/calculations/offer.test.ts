@@ -46,6 +46,14 @@ describe('calculateOfferResult', () => {
     expect(calculateOfferResult(terms, baseline).moneyChange).toBe(7_500);
   });
 
+  test('the price factor of the offer replaces that of an unprofiled home', () => {
+    const terms = buildOfferTerms({ homePriceFactor: { min: 1, max: 2 } });
+
+    const { relativePrice } = calculateOfferResult(terms, buildBaseline({ homePlaceId: 'boston' }));
+
+    expect(relativePrice).toEqual({ min: 0.406, max: 0.812 });
+  });
+
   test('time counts work, commute and remote days', () => {
     const job = buildJobTerms({ weeklyHours: 42, commuteMinDaily: 70, remoteDaysWeek: 2 });
 

@@ -48,6 +48,7 @@ export function buildOfferTerms(overrides: Partial<OfferTerms> = {}): OfferTerms
     currency: 'EUR',
     placeId: 'berlin',
     assumedRelativePrice: null,
+    homePriceFactor: null,
     ...overrides,
   };
 }

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isRange } from '@/calculations/estimate';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
+import { UnverifiedBadge } from '@/components/place/PlaceBadge';
+import { SplitRow } from '@/components/SplitRow';
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeEquivalentPay, NO_RESULT } from '@/text/destination';
+import { spacing } from '@/theme';
+import type { Estimate } from '@/types/estimate';
+import type { JobTerms } from '@/types/job';
+
+interface EquivalentPayCardProps {
+  /** Null while an assumption is missing or invalid. */
+  equivalentPay: Estimate | null;
+  currency: string;
+  /** Today's job, whose pay period the caption uses. */
+  job: JobTerms;
+  children?: ReactNode;
+}
+
+export function EquivalentPayCard({
+  equivalentPay,
+  currency,
+  job,
+  children,
+}: EquivalentPayCardProps): ReactElement {
+  const formatter = useFormatter();
+
+  return (
+    <Card tone="accent">
+      <View style={styles.text}>
+        <SplitRow style={styles.titleRow}>
+          <AppText role="heading" variant="overline" color="accent">
+            Equivalent pay
+          </AppText>
+          {equivalentPay !== null && isRange(equivalentPay) && <UnverifiedBadge />}
+        </SplitRow>
+        <FittedText variant="title" color={equivalentPay === null ? 'textMuted' : 'textPrimary'}>
+          {equivalentPay === null ? NO_RESULT : formatter.formatWholeMoney(equivalentPay, currency)}
+        </FittedText>
+        <AppText variant="small" color="textSecondary">
+          {describeEquivalentPay(equivalentPay, job, currency, formatter)}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: spacing.extraSmall },
+  // The height of a badge, so that the field below stays in place when the badge appears.
+  titleRow: { minHeight: 25 },
+});
