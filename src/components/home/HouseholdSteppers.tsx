@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RowCard } from '@/components/RowGroup';
 import { Stepper } from '@/components/Stepper';
+import { ADULTS_LIMITS, CHILDREN_LIMITS } from '@/forms/limits';
 import type { Household } from '@/types/profile';
 
 interface HouseholdSteppersProps {
@@ -16,16 +17,14 @@ export function HouseholdSteppers({ household, onChange }: HouseholdSteppersProp
         label="Adults"
         caption="Including you"
         value={household.adults}
-        min={1}
-        max={10}
+        {...ADULTS_LIMITS}
         onChange={(adults) => onChange({ adults })}
       />
       <Stepper
         label="Children"
         caption="Living with you"
         value={household.children}
-        min={0}
-        max={12}
+        {...CHILDREN_LIMITS}
         onChange={(children) => onChange({ children })}
       />
     </RowCard>
