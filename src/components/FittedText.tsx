@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -23,7 +23,7 @@ interface FittedTextProps extends Omit<AppTextProps, 'children' | 'style'> {
  * A one-line figure that shrinks to its box. It sets the size itself because
  * `adjustsFontSizeToFit` is unreliable for text that has a `lineHeight`.
  */
-export function FittedText({
+export const FittedText = memo(function FittedText({
   children,
   variant = 'body',
   style,
@@ -48,7 +48,7 @@ export function FittedText({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignSelf: 'stretch', justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, colors, sizes } from '@/theme';
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative icon: the text or control beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'textSecondary',
   size = sizes.icon,
@@ -23,4 +23,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, spacing } from '@/theme';
@@ -14,7 +14,12 @@ interface MetricRowProps {
 }
 
 /** A label and its value. A long value moves to its own line instead of being clipped. */
-export function MetricRow({ label, value, caption, valueColor }: MetricRowProps): ReactElement {
+export const MetricRow = memo(function MetricRow({
+  label,
+  value,
+  caption,
+  valueColor,
+}: MetricRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <SplitRow>
@@ -32,7 +37,7 @@ export function MetricRow({ label, value, caption, valueColor }: MetricRowProps)
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: spacing.cardGap },
