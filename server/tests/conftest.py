@@ -1,15 +1,13 @@
 """One migrated database and one server for the run; every test starts with empty tables."""
 
-import os
 import socket
 from contextlib import AsyncExitStack
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.database import create_database, drop_database, migrate_database, replace_database_name
+from dev.temporary_database import create_temporary_database
 from tests.support.members import sign_in
 from tests.support.servers import create_test_app, open_http_client, serve_app
 from tests.support.sockets import open_socket
@@ -18,19 +16,11 @@ from wagedial.database import create_database_engine
 from wagedial.models import Base
 from wagedial.settings import ConnectionSettings
 
-# Only the server and role of this URL are used: the database is always a new one.
-POSTGRES_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
-
 
 @pytest.fixture(scope="session")
 async def database_url():
-    url = replace_database_name(POSTGRES_URL, f"wagedial_test_{uuid4().hex}")
-    await create_database(url)
-    try:
-        await migrate_database(url)
+    async with create_temporary_database("wagedial_test") as url:
         yield url
-    finally:
-        await drop_database(url)
 
 
 @pytest.fixture

@@ -4,7 +4,8 @@ from dataclasses import replace
 import pytest
 
 from dev.app import DevSettings
-from tests.support.commands import SERVER_DIRECTORY, run_module
+from dev.server_process import SERVER_DIRECTORY
+from tests.support.commands import run_module
 from tests.support.members import build_purchase_body, build_sign_in_body, get_error
 from tests.support.servers import open_http_client, serve_app
 from tests.vendors.environment import set_vendor_environment

@@ -1,11 +1,9 @@
 import os
 import subprocess
 import sys
-from pathlib import Path
 
+from dev.server_process import SERVER_DIRECTORY
 from tests.support.servers import TIMEOUT_SECONDS
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 def run_module(module_name, *arguments, **environment):
