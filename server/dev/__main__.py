@@ -2,32 +2,28 @@
 
 import argparse
 import asyncio
-import sys
-
-from sqlalchemy import make_url
-from sqlalchemy.exc import DBAPIError
 
 from dev.app import DevSettings
 from dev.database import create_database, drop_database, migrate_database
+from wagedial.command_errors import exit_on_database_error, exit_on_invalid_settings
 from wagedial.serving import run_server
+
+
+async def prepare_database(database_url: str, *, reset: bool) -> None:
+    if reset:
+        await drop_database(database_url)
+    await create_database(database_url)
+    await migrate_database(database_url)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev")
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
-    settings = DevSettings()
-    try:
-        if arguments.reset:
-            asyncio.run(drop_database(settings.database_url))
-        asyncio.run(create_database(settings.database_url))
-    except (OSError, DBAPIError) as error:
-        cause = error.orig if isinstance(error, DBAPIError) else error
-        sys.exit(
-            f"The server did not start: PostgreSQL is unreachable at "
-            f"{make_url(settings.database_url)} ({cause}). Start it or set DATABASE_URL."
-        )
-    asyncio.run(migrate_database(settings.database_url))
+    with exit_on_invalid_settings():
+        settings = DevSettings()
+    with exit_on_database_error(settings.database_url):
+        asyncio.run(prepare_database(settings.database_url, reset=arguments.reset))
     run_server("dev.app:create_dev_app", settings.host, settings.port)
 
 

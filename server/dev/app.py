@@ -7,7 +7,7 @@ from starlette.types import ASGIApp
 from dev.stand_ins import FAKE_IDENTITY_SERVICES, FAKE_PURCHASE_VERIFIERS
 from wagedial.app import create_app
 from wagedial.burst_limits import BurstLimits
-from wagedial.settings import Settings
+from wagedial.settings import DatabaseUrl, Settings
 
 # End-to-end tests and benchmarks send every account's requests from one address.
 DEV_BURST_LIMITS = BurstLimits(per_address="1000000/minute", per_account="1000000/minute")
@@ -15,7 +15,7 @@ DEV_BURST_LIMITS = BurstLimits(per_address="1000000/minute", per_account="100000
 
 class DevSettings(Settings):
     # Without a host or user, asyncpg connects to the local server with the OS user's role.
-    database_url: str = "postgresql:///wagedial_dev"
+    database_url: DatabaseUrl = "postgresql:///wagedial_dev"
     session_secret: SecretStr = SecretStr("development-only-session-token-secret")
     identity_hash_secret: SecretStr = SecretStr("development-only-identity-hash-secret")
     # Every interface, so that a phone on the same network can connect.

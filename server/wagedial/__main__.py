@@ -1,21 +1,15 @@
 """Production entry point: python -m wagedial"""
 
-import sys
-
-from pydantic import ValidationError
-
+from wagedial.command_errors import exit_on_invalid_settings
 from wagedial.production import ProductionSettings, create_production_app
 from wagedial.serving import run_server
-from wagedial.settings import describe_settings_error
 
 
 def main() -> None:
-    try:
+    with exit_on_invalid_settings():
         settings = ProductionSettings()
         # Checks every secret and key once, before uvicorn starts any worker.
         create_production_app()
-    except ValidationError as error:
-        sys.exit(describe_settings_error(error))
     run_server(
         "wagedial.production:create_production_app",
         settings.host,

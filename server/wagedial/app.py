@@ -6,7 +6,6 @@ from contextlib import asynccontextmanager
 import jwt
 from fastapi import FastAPI
 from socketio import ASGIApp
-from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from wagedial.api import create_api
 from wagedial.auth.tokens import SESSION_TOKEN_ALGORITHM
@@ -39,9 +38,7 @@ def create_app(
         ),
         identity_hash_key=settings.identity_hash_secret.get_secret_value().encode(),
         create_db_session=create_session_factory(engine, socket_server),
-        create_autocommit_session=async_sessionmaker(
-            engine.execution_options(isolation_level="AUTOCOMMIT")
-        ),
+        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
     )
 
     @asynccontextmanager

@@ -1,6 +1,6 @@
 """The connection pool and the classification of its failures."""
 
-from sqlalchemy import event, exc, make_url
+from sqlalchemy import event, exc
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
@@ -10,20 +10,33 @@ from wagedial.settings import ConnectionSettings
 CONNECT_TIMEOUT_SECONDS = 5
 # Frees a pooled connection whose peer stopped responding without closing the socket.
 COMMAND_TIMEOUT_SECONDS = 30
-# SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+# Makes PostgreSQL release the locks of a worker that stopped responding in a transaction.
+SERVER_SETTINGS = {"idle_in_transaction_session_timeout": "30s"}
+OUTAGE_SQLSTATE_CLASSES = (
+    "08",  # connection exception
+    "28",  # invalid authorization
+    "3D",  # unknown database
+    "53",  # insufficient resources
+    "57",  # operator intervention, including start-up and shutdown
+)
 
 
 def create_database_engine(
     settings: ConnectionSettings, command_timeout: float | None = COMMAND_TIMEOUT_SECONDS
 ) -> AsyncEngine:
     engine = create_async_engine(
-        make_url(settings.database_url).set(drivername="postgresql+asyncpg"),
+        "postgresql+asyncpg://",
         pool_size=settings.database_pool_size,
         max_overflow=0,
         # Statement parameters include purchase tokens, which must not reach a log.
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "command_timeout": command_timeout},
+        connect_args={
+            # asyncpg understands libpq parameters, such as sslmode, only if it parses the URL.
+            "dsn": settings.database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": command_timeout,
+            "server_settings": SERVER_SETTINGS,
+        },
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     return engine

@@ -7,7 +7,7 @@ from typing import Annotated
 import jwt
 from fastapi import Depends, Request
 from socketio import AsyncServer
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker
 
 from wagedial.burst_limits import BurstLimiter
 from wagedial.identity.verifier import IdentityServices
@@ -25,7 +25,7 @@ class AppContext:
     identity_hash_key: bytes
     create_db_session: async_sessionmaker[PublishingSession]
     # For a single statement: saves the BEGIN and ROLLBACK round trips.
-    create_autocommit_session: async_sessionmaker[AsyncSession]
+    autocommit_engine: AsyncEngine
 
 
 async def get_context(request: Request) -> AppContext:

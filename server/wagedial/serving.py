@@ -4,6 +4,8 @@ import uvicorn
 
 # The limit for an HTTP request body and for a WebSocket message.
 MAX_PAYLOAD_BYTES = 16 * 1024
+# Above the usual 60 s idle timeout of a proxy, which would otherwise reuse a closed connection.
+KEEP_ALIVE_SECONDS = 75
 
 LOG_CONFIG = {
     "version": 1,
@@ -28,6 +30,7 @@ def run_server(app_factory: str, host: str, port: int, worker_count: int = 1) ->
         log_config=LOG_CONFIG,
         access_log=False,
         server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         ws_max_size=MAX_PAYLOAD_BYTES,
         # Events are a few hundred bytes, and compression allocates buffers for every socket.
         ws_per_message_deflate=False,

@@ -20,7 +20,7 @@ SELECT_SESSION_ACCOUNT = (
 @dataclass(frozen=True)
 class Caller:
     session_id: UUID
-    # A detached snapshot. To change the account, load it with require_account.
+    # A snapshot in no database session. To change the account, load it with require_account.
     account: Account
 
 
@@ -28,8 +28,10 @@ async def authenticate_caller(context: AppContext, session_token: str) -> Caller
     """Verify session_token, apply the account's burst limit, and check that the session exists."""
     claims = decode_session_token(session_token, context.session_token_key)
     context.burst_limiter.count_account_request(claims.user_id)
-    async with context.create_autocommit_session() as db_session:
-        account = await db_session.scalar(SELECT_SESSION_ACCOUNT, {"session_id": claims.session_id})
-    if account is None:
+    # Every request runs this, so it avoids the CPU time of creating an ORM session.
+    async with context.autocommit_engine.connect() as connection:
+        rows = await connection.execute(SELECT_SESSION_ACCOUNT, {"session_id": claims.session_id})
+    account_row = rows.one_or_none()
+    if account_row is None:
         raise UnauthorizedError
-    return Caller(session_id=claims.session_id, account=account)
+    return Caller(session_id=claims.session_id, account=Account(**account_row._asdict()))

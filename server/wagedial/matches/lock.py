@@ -1,7 +1,7 @@
 """The lock that serialises every change to who is matched with whom.
 
-Lock order, which prevents deadlocks: the matching lock, then a match row, then any other row.
-Sending a message or opening a room starts at the match row, so conversations run in parallel.
+Sending a message or opening a room locks only its match row, so conversations run in parallel.
+To prevent deadlocks, a transaction that needs the matching lock acquires it before any row lock.
 """
 
 from sqlalchemy import func, select

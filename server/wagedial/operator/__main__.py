@@ -5,8 +5,7 @@ import asyncio
 import sys
 from collections.abc import Sequence
 
-from pydantic import ValidationError
-
+from wagedial.command_errors import exit_on_database_error, exit_on_invalid_settings
 from wagedial.database import create_database_engine
 from wagedial.operator.service import (
     ReportSummary,
@@ -17,7 +16,7 @@ from wagedial.operator.service import (
 from wagedial.realtime.publishing import PublishingSession, create_session_factory
 from wagedial.realtime.server import create_socket_server
 from wagedial.safety.models import Report
-from wagedial.settings import ConnectionSettings, describe_settings_error
+from wagedial.settings import ConnectionSettings
 
 ROW_FORMAT = "{:<8}{:<18}{:<18}{:<14}{:<9}{}"
 HEADER = ROW_FORMAT.format("ID", "CREATED (UTC)", "REASON", "TARGET", "REPORTS", "SUSPENDED")
@@ -92,14 +91,10 @@ async def connect_and_execute(settings: ConnectionSettings, arguments: argparse.
 
 def main() -> None:
     arguments = parse_arguments(sys.argv[1:])
-    try:
+    with exit_on_invalid_settings():
         settings = ConnectionSettings()
-    except ValidationError as error:
-        sys.exit(describe_settings_error(error))
-    try:
+    with exit_on_database_error(settings.database_url):
         sys.exit(asyncio.run(connect_and_execute(settings, arguments)))
-    except OSError as error:
-        sys.exit(f"PostgreSQL is unreachable at DATABASE_URL: {error}")
 
 
 if __name__ == "__main__":

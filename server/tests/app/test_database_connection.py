@@ -1,7 +1,7 @@
 from dataclasses import replace
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 
 from tests.support.members import get_error
 
@@ -44,3 +44,10 @@ async def test_first_request_succeeds_after_postgresql_closes_every_connection(m
     await db_session.execute(TERMINATE_OTHER_CONNECTIONS)
 
     assert (await member.get("/account")).status_code == 200
+
+
+async def test_database_url_accepts_libpq_parameters(start_server, database_url):
+    url_with_sslmode = make_url(database_url).update_query_dict({"sslmode": "prefer"})
+    client = await start_server(database_url=url_with_sslmode.render_as_string(hide_password=False))
+
+    assert (await client.get("/health")).status_code == 200
