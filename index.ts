@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { appleIdentityProvider } from '@/services/device/appleIdentityProvider';
+import { createDeviceBilling } from '@/services/device/deviceBilling';
 import { deviceFileExporter } from '@/services/device/deviceFileExporter';
 import { deviceNetworkMonitor } from '@/services/device/deviceNetworkMonitor';
 import { deviceTokenStorage } from '@/services/device/deviceTokenStorage';
@@ -22,6 +23,7 @@ const googleIdentityProvider = createGoogleIdentityProvider({
 
 const services: Services = {
   ...createServerServices(settings.apiUrl, deviceTokenStorage),
+  billing: createDeviceBilling(settings.kitProductId),
   fileExporter: deviceFileExporter,
   identityProviders:
     Platform.OS === 'ios'

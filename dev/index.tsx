@@ -1,15 +1,25 @@
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../app/App';
 import { BrowserFrame } from './browser/BrowserFrame';
 import { createDevServices } from './createDevServices';
-
-const services = createDevServices();
+import { useDevSettings } from './devSettings';
+import { getTestApiPort } from './getApiUrl';
+import { DevPanel } from './panel/DevPanel';
 
 function DevRoot(): ReactElement {
-  const app = <App services={services} />;
+  const apiMode = useDevSettings((settings) => settings.apiMode);
+  const services = useMemo(() => createDevServices(apiMode), [apiMode]);
+  const isTestRun = getTestApiPort() !== null;
+
+  const app = (
+    <>
+      <App key={apiMode} services={services} />
+      {!isTestRun && <DevPanel billing={services.billing} />}
+    </>
+  );
   return Platform.OS === 'web' ? <BrowserFrame>{app}</BrowserFrame> : app;
 }
 

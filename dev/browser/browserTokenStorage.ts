@@ -1,6 +1,6 @@
 import type { TokenStorage } from '@/services/tokenStorage';
 
-export const SESSION_STORAGE_KEY = 'wagedial/session';
+const SESSION_STORAGE_KEY = 'wagedial/session';
 
 /** Uses sessionStorage, so that two tabs can sign in as two members. */
 export const browserTokenStorage: TokenStorage = {

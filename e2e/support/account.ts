@@ -4,7 +4,6 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ApiSchemas } from '@/services/api/sendRequest';
 
-import { API_URL } from './addresses';
 import { getButton, getText } from './app';
 import { DEV_STORAGE_KEYS } from '../../dev/storageKeys';
 
@@ -18,7 +17,7 @@ export async function signIn(page: Page, subject: string = randomUUID()) {
     value: subject,
   });
   const responsePromise = page.waitForResponse(
-    (response) => response.url() === `${API_URL}/auth/session` && response.status() === 201,
+    (response) => response.url().endsWith('/auth/session') && response.status() === 201,
   );
   await getButton(page, 'Sign in with Apple').click();
   await getButton(page, 'Ada').click();

@@ -2,8 +2,11 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { createPurchaseManager } from '@/services/purchases/purchaseManager';
 import type { Services } from '@/services/services';
 
+import { PurchaseManagerContext } from './purchaseManagerContext';
+import { PurchaseRecovery } from './PurchaseRecovery';
 import { createQueryClient } from './queryClient';
 import { ServicesContext } from './servicesContext';
 
@@ -15,6 +18,7 @@ interface ServicesProviderProps {
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
   const { networkMonitor, sessionStore } = services;
   const [queryClient] = useState(createQueryClient);
+  const [purchaseManager] = useState(() => createPurchaseManager(services));
 
   useEffect(
     () => networkMonitor.addListener((isOnline) => onlineManager.setOnline(isOnline)),
@@ -38,7 +42,12 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
 
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <PurchaseManagerContext value={purchaseManager}>
+          <PurchaseRecovery />
+          {children}
+        </PurchaseManagerContext>
+      </QueryClientProvider>
     </ServicesContext>
   );
 }

@@ -1,5 +1,6 @@
 import { type ApiClient, createApiClient } from './api/apiClient';
 import { createAuthenticator } from './api/authenticator';
+import type { Billing } from './billing';
 import type { FileExporter } from './fileExporter';
 import type { IdentityProvider } from './identityProvider';
 import type { NetworkMonitor } from './networkMonitor';
@@ -16,6 +17,7 @@ export interface ServerServices {
 
 /** Everything outside the app that an entry point hands in. */
 export interface Services extends ServerServices {
+  billing: Billing;
   fileExporter: FileExporter;
   identityProviders: IdentityProvider[];
   networkMonitor: NetworkMonitor;

@@ -9,6 +9,8 @@ interface KitState {
   kits: Kit[];
   /** Decisions whose store purchase has not yet become a kit. */
   pendingDecisionIds: string[];
+  /** When each request for approval that the store does not list expires, by decision ID. */
+  approvalDeadlines: Record<string, string>;
 }
 
 const kitSchema = v.object({
@@ -23,16 +25,43 @@ const kitSchema = v.object({
 
 export const kitStore = createPersistedStore<KitState>({
   name: 'kits',
-  schema: v.object({ kits: v.array(kitSchema), pendingDecisionIds: v.array(v.string()) }),
-  initialState: { kits: [], pendingDecisionIds: [] },
+  schema: v.object({
+    kits: v.array(kitSchema),
+    pendingDecisionIds: v.array(v.string()),
+    approvalDeadlines: v.optional(v.record(v.string(), timestampSchema), {}),
+  }),
+  initialState: { kits: [], pendingDecisionIds: [], approvalDeadlines: {} },
 });
 
+export function findKit(
+  decisionId: string | undefined,
+  state = kitStore.getState(),
+): Kit | undefined {
+  return state.kits.find((kit) => kit.decisionId === decisionId);
+}
+
+export function isPurchasePending(
+  decisionId: string | undefined,
+  state = kitStore.getState(),
+): boolean {
+  return state.pendingDecisionIds.some((id) => id === decisionId);
+}
+
 export function useKit(decisionId: string | undefined): Kit | undefined {
-  return kitStore.useStore((state) => state.kits.find((kit) => kit.decisionId === decisionId));
+  return kitStore.useStore((state) => findKit(decisionId, state));
 }
 
 export function useIsPurchasePending(decisionId: string | undefined): boolean {
-  return kitStore.useStore((state) => state.pendingDecisionIds.some((id) => id === decisionId));
+  return kitStore.useStore((state) => isPurchasePending(decisionId, state));
+}
+
+/** Stores the one kit of `kit.decisionId`, whose purchase is then no longer pending. */
+export function saveKit(kit: Kit): Promise<boolean> {
+  const { kits, pendingDecisionIds } = kitStore.getState();
+  return kitStore.saveState({
+    kits: [...kits.filter(({ decisionId }) => decisionId !== kit.decisionId), kit],
+    pendingDecisionIds: pendingDecisionIds.filter((decisionId) => decisionId !== kit.decisionId),
+  });
 }
 
 export function updateKit(

@@ -4,11 +4,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
 import { Button } from '@/components/Button';
-import type { ApiSchemas } from '@/services/api/sendRequest';
 import type { IdentityProvider } from '@/services/identityProvider';
 import { createSessionStore, type Session } from '@/services/sessionStore';
 
-import { TIMESTAMP } from './factories';
 import { createMemoryTokenStorage } from '../../dev/memoryTokenStorage';
 
 export function buildSession(overrides: Partial<Session> = {}): Session {
@@ -18,20 +16,6 @@ export function buildSession(overrides: Partial<Session> = {}): Session {
     sessionToken: 'session-token',
     expiresAt: Date.now() + 900_000,
     refreshToken: randomUUID(),
-    ...overrides,
-  };
-}
-
-export function buildAccount(
-  overrides: Partial<ApiSchemas['AccountResponse']> = {},
-): ApiSchemas['AccountResponse'] {
-  return {
-    userId: randomUUID(),
-    provider: 'apple',
-    twinOptIn: false,
-    eligible: false,
-    journeyBand: null,
-    createdAt: TIMESTAMP,
     ...overrides,
   };
 }

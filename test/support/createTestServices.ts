@@ -4,10 +4,11 @@ import type { ApiClient } from '@/services/api/apiClient';
 import type { Services } from '@/services/services';
 import { createSessionStore } from '@/services/sessionStore';
 
-import { buildAccount, buildSession, createMockIdentityProvider } from './account';
+import { buildSession, createMockIdentityProvider } from './account';
 import { TIMESTAMP } from './factories';
 import { createFakeEmitter } from './fakeEmitter';
 import { createMockTwinApi } from './twinFactories';
+import { createFakeBilling } from '../../dev/fakeBilling';
 import { createMemoryTokenStorage } from '../../dev/memoryTokenStorage';
 
 /** Every call is a mock that succeeds, for an account without purchases. */
@@ -15,7 +16,6 @@ export function createMockApiClient(overrides: Partial<ApiClient> = {}): ApiClie
   return {
     createSession: jest.fn(async () => buildSession()),
     deleteSession: jest.fn().mockResolvedValue(undefined),
-    getAccount: jest.fn().mockResolvedValue(buildAccount()),
     deleteAccount: jest.fn().mockResolvedValue({ needsManualAppleRevocation: false }),
     checkPurchase: jest.fn().mockResolvedValue(undefined),
     recordPurchase: jest.fn(async (purchase) => ({
@@ -36,6 +36,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     sessionStore: createSessionStore(createMemoryTokenStorage()),
     apiClient: createMockApiClient(),
     realtimeClient: createFakeEmitter(),
+    billing: createFakeBilling(() => 'success'),
     fileExporter: {
       shareImage: jest.fn().mockResolvedValue(undefined),
       sharePdf: jest.fn().mockResolvedValue(undefined),

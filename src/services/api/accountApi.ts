@@ -7,7 +7,6 @@ export type IdentityCredential = ApiSchemas['SignInRequest'];
 export interface AccountApi {
   createSession: (credential: IdentityCredential) => Promise<Session>;
   deleteSession: () => Promise<void>;
-  getAccount: () => Promise<ApiSchemas['AccountResponse']>;
   deleteAccount: () => Promise<ApiSchemas['AccountDeletionResponse']>;
 }
 
@@ -21,7 +20,6 @@ export function createAccountApi(baseUrl: string, sendRequest: SendRequest): Acc
       return { userId, refreshToken, provider: credential.provider, ...readSessionToken(response) };
     },
     deleteSession: () => sendRequest((client) => client.DELETE('/auth/session')),
-    getAccount: () => sendRequest((client) => client.GET('/account')),
     deleteAccount: () => sendRequest((client) => client.DELETE('/account')),
   };
 }

@@ -1,0 +1,72 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import { type ReactElement, useRef } from 'react';
+
+import { RemovalList } from './RemovalList';
+import { AppText } from '../AppText';
+import { ConfirmationDialog } from '../ConfirmationDialog';
+
+const TEXT_BY_REASON = {
+  requested: {
+    title: 'Clear local data?',
+    message: 'This cannot be undone. It signs you out and removes from this phone:',
+  },
+  deletionUnconfirmed: {
+    title: 'Your account may already be deleted',
+    message:
+      'You were signed out before we could confirm it. To be sure, sign in and delete it again. Clearing this phone now removes:',
+  },
+};
+
+const REMOVED_ITEMS = [
+  'Your income, home and household',
+  'Your decisions, drafts and kits',
+  'Exported cards and PDFs',
+];
+
+export type ClearDataReason = keyof typeof TEXT_BY_REASON;
+
+interface ClearDataDialogProps {
+  reason: ClearDataReason;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Called once the dialog is gone, because clearing unmounts the screen that presents it. */
+  onConfirmed: () => void;
+}
+
+export function ClearDataDialog({
+  reason,
+  isVisible,
+  onClose,
+  onConfirmed,
+}: ClearDataDialogProps): ReactElement {
+  const isConfirmedRef = useRef(false);
+
+  function closeDialog(isConfirmed: boolean): void {
+    isConfirmedRef.current = isConfirmed;
+    onClose();
+  }
+
+  function reportConfirmation(): void {
+    if (isConfirmedRef.current) onConfirmed();
+  }
+
+  return (
+    <ConfirmationDialog
+      isDestructive
+      isVisible={isVisible}
+      icon={Eraser}
+      {...TEXT_BY_REASON[reason]}
+      confirmLabel="Clear data"
+      onConfirm={() => closeDialog(true)}
+      onClose={() => closeDialog(false)}
+      onHidden={reportConfirmation}
+    >
+      <RemovalList items={REMOVED_ITEMS} />
+      {reason === 'requested' && (
+        <AppText variant="small" color="textSecondary">
+          A kit can be restored after you sign in, but not its figures, notes or plan.
+        </AppText>
+      )}
+    </ConfirmationDialog>
+  );
+}
