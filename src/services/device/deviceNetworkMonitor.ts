@@ -1,17 +1,23 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from '../networkMonitor';
 
 export const deviceNetworkMonitor: NetworkMonitor = {
   addListener(listener) {
-    let hasReceivedEvent = false;
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      hasReceivedEvent = true;
+    function reportState({ isConnected }: NetworkState): void {
       listener(isConnected !== false);
-    });
-    void getNetworkStateAsync().then(({ isConnected }) => {
-      if (!hasReceivedEvent) listener(isConnected !== false);
-    });
-    return () => subscription.remove();
+    }
+
+    const subscriptions = [
+      addNetworkStateListener(reportState),
+      // A suspended app can miss a change.
+      AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void getNetworkStateAsync().then(reportState);
+      }),
+    ];
+    void getNetworkStateAsync().then(reportState);
+
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
