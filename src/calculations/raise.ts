@@ -41,6 +41,8 @@ export function calculateRaiseResult(input: RaiseInput): RaiseResult {
     lifeHourChange: calculateRelativeChange(lifeHourBefore, lifeHourAfter),
     realLifeHourChange: calculateRelativeChange(lifeHourBefore, lifeHourAfter, inflation),
     annualHoursChange: newAnnualHours - calculateAnnualHours(currentJob),
+    netIncomeBefore: currentNetIncome,
+    netIncomeAfter: newNetIncome,
     annualNetIncomeChange: newNetIncome - currentNetIncome,
   };
 }

@@ -73,13 +73,15 @@ export function createPercentSchema(rule: NumberRule, locale: NumberLocale): Num
   );
 }
 
+/** Converts any text to null. */
+export const ignoredTextSchema = v.pipe(
+  v.string(),
+  v.transform(() => null),
+);
+
 /** Converts blank text to null, and any other text with `schema`. */
 export function allowBlank(schema: NumberSchema): v.GenericSchema<string, number | null> {
-  const blankSchema = v.pipe(
-    v.string(),
-    v.transform(() => null),
-  );
-  return v.lazy((text) => (String(text).trim() === '' ? blankSchema : schema));
+  return v.lazy((text) => (String(text).trim() === '' ? ignoredTextSchema : schema));
 }
 
 /** Converts two fields to a range. A minimum above the maximum is an error of `min`. */

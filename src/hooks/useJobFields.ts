@@ -4,6 +4,7 @@ import { parseAnnualPay } from '@/forms/jobForm';
 import { WORKDAYS_LIMITS } from '@/forms/limits';
 import type { NumberRange } from '@/types/estimate';
 import type { JobValues } from '@/types/formValues';
+import type { PayPeriod } from '@/types/job';
 
 import { useFormatter } from './useFormatter';
 import { useNumberLocale } from './useNumberLocale';
@@ -44,6 +45,10 @@ export function useDayFields(name: JobName): { workdays: CountField; remoteDays:
       onChange: changeRemoteDays,
     },
   };
+}
+
+export function usePayPeriod(name: JobName): PayPeriod {
+  return useWatch<JobFormValues, `${JobName}.pay.period`>({ name: `${name}.pay.period` });
 }
 
 /** Returns the formatted annual total of monthly or hourly pay, or null when there is none. */

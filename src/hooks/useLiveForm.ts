@@ -53,8 +53,13 @@ export function useFirstInvalidField(form: ParseResultStore<unknown>): string | 
   return useParseResult(form, ({ errors }) => Object.keys(errors)[0]);
 }
 
-export function useFieldError(name: string): string | undefined {
+/** Returns the form of the surrounding LiveFormProvider. */
+export function useParseResultStore(): ParseResultStore<unknown> {
   const form = use(ParseResultContext);
-  if (form === null) throw new Error(`Field name=${name} is outside a LiveFormProvider`);
-  return useParseResult(form, ({ errors }) => errors[name]);
+  if (form === null) throw new Error('ParseResultContext is null: add a LiveFormProvider');
+  return form;
+}
+
+export function useFieldError(name: string): string | undefined {
+  return useParseResult(useParseResultStore(), ({ errors }) => errors[name]);
 }

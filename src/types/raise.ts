@@ -18,5 +18,7 @@ export interface RaiseResult {
   lifeHourChange: number;
   realLifeHourChange: number;
   annualHoursChange: number;
+  netIncomeBefore: number;
+  netIncomeAfter: number;
   annualNetIncomeChange: number;
 }

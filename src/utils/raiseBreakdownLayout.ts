@@ -13,6 +13,7 @@ export interface BreakdownSize {
 }
 
 export interface BreakdownBar {
+  change: number;
   x: number;
   y: number;
   width: number;
@@ -65,7 +66,7 @@ export function layOutRaiseBreakdown(changes: number[], size: BreakdownSize): Br
     const x = (index + 0.5) * columnWidth - width / 2;
     const y = isNegative ? baselineY : baselineY - height;
     const labelY = isNegative ? y + height : y - size.labelHeight;
-    return { x, y, width, height, isNegative, labelY };
+    return { change, x, y, width, height, isNegative, labelY };
   });
 
   const connectors = bars.flatMap((bar, index) => {

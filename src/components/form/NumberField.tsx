@@ -115,7 +115,7 @@ export function NumberField({
 }
 
 const styles = StyleSheet.create({
-  compact: { gap: 2, paddingLeft: spacing.medium, paddingRight: spacing.extraSmall },
+  compact: { gap: 2, paddingLeft: spacing.medium, paddingRight: spacing.small },
   regular: {},
   large: { minHeight: 68 },
   lockedBox: { borderColor: colors.border, backgroundColor: colors.surface },

@@ -1,20 +1,16 @@
 import Equal from 'lucide-react-native/icons/equal';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { PAID_WEEKS_PER_YEAR } from '@/calculations/job';
 import { fieldStyles } from '@/components/Field';
 import { Footnote } from '@/components/Footnote';
-import { RowCard } from '@/components/RowGroup';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { PAYMENTS_PER_YEAR_LIMITS } from '@/forms/limits';
-import { type JobFormValues, type JobName, useAnnualTotal } from '@/hooks/useJobFields';
-import { GROSS_PAY_HINT, PAY_PERIOD_OPTIONS, PAY_PERIOD_UNITS } from '@/text/pay';
+import { type JobName, useAnnualTotal, usePayPeriod } from '@/hooks/useJobFields';
+import { GROSS_PAY_HINT, PAY_PERIOD_UNITS } from '@/text/pay';
 import { spacing } from '@/theme';
 
 import { NumberField, type NumberFieldProps } from './NumberField';
-import { StepperField } from './StepperField';
+import { PaymentsField, PayPeriodField } from './PayPeriodFields';
 
 interface AnnualTotalProps {
   name: JobName;
@@ -45,18 +41,11 @@ export function PayField({
   label,
   hint = GROSS_PAY_HINT,
 }: PayFieldProps): ReactElement {
-  const { field: period } = useController<JobFormValues, `${JobName}.pay.period`>({
-    name: `${name}.pay.period`,
-  });
+  const period = usePayPeriod(name);
 
   return (
     <View style={styles.fields}>
-      <SegmentedControl
-        label="Pay period"
-        options={PAY_PERIOD_OPTIONS}
-        value={period.value}
-        onChange={period.onChange}
-      />
+      <PayPeriodField name={name} label="Pay period" />
       <View style={fieldStyles.field}>
         <NumberField
           name={`${name}.pay.amount`}
@@ -64,20 +53,11 @@ export function PayField({
           label={label}
           hint={hint}
           currency={currency}
-          unit={PAY_PERIOD_UNITS[period.value]}
+          unit={PAY_PERIOD_UNITS[period]}
         />
-        <AnnualTotal name={name} currency={currency} isHourly={period.value === 'hour'} />
+        <AnnualTotal name={name} currency={currency} isHourly={period === 'hour'} />
       </View>
-      {period.value === 'month' && (
-        <RowCard>
-          <StepperField
-            name={`${name}.pay.paymentsPerYear`}
-            label="Payments a year"
-            caption="Count any extra months"
-            limits={PAYMENTS_PER_YEAR_LIMITS}
-          />
-        </RowCard>
-      )}
+      <PaymentsField name={name} label="Payments a year" />
     </View>
   );
 }

@@ -1,0 +1,84 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { Children, createContext, type ReactElement, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { sizes, spacing } from '@/theme';
+
+interface ComparisonLayout {
+  /** Puts each row's heading above its cells, where three columns do not fit. */
+  isStacked: boolean;
+  isTodayLocked: boolean;
+}
+
+export const ComparisonContext = createContext<ComparisonLayout>({
+  isStacked: false,
+  isTodayLocked: false,
+});
+
+interface ComparisonRowProps {
+  heading?: ReactNode;
+  /** The cells, which share the remaining width equally. */
+  children: ReactNode;
+}
+
+export function ComparisonRow({ heading, children }: ComparisonRowProps): ReactElement {
+  const { isStacked } = use(ComparisonContext);
+
+  return (
+    <View style={isStacked ? styles.stackedRow : styles.row}>
+      <View style={!isStacked && styles.heading}>{heading}</View>
+      <View style={[styles.cells, !isStacked && styles.inlineCells]}>
+        {Children.map(children, (cell) => (
+          <View style={styles.cell}>{cell}</View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface RowHeadingProps {
+  label: string;
+  caption: string;
+  /** Marks the heading as the label of a button. */
+  isAction?: boolean;
+}
+
+export function RowHeading({ label, caption, isAction = false }: RowHeadingProps): ReactElement {
+  const { isStacked } = use(ComparisonContext);
+
+  return (
+    <View aria-hidden style={isStacked && styles.inlineHeading}>
+      <AppText weight="medium">{label}</AppText>
+      <View style={styles.caption}>
+        <AppText
+          variant="caption"
+          weight={isAction ? 'semibold' : 'regular'}
+          color={isAction ? 'accent' : 'textMuted'}
+          style={styles.captionText}
+        >
+          {caption}
+        </AppText>
+        {isAction && <Icon icon={ChevronDown} color="accent" size={sizes.iconSmall} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  stackedRow: { gap: spacing.extraSmall },
+  heading: { flex: 1 },
+  cells: { flexDirection: 'row', gap: spacing.small },
+  inlineCells: { flex: 2.6 },
+  cell: { flex: 1 },
+  inlineHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.small,
+  },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  captionText: { flexShrink: 1 },
+});

@@ -1,0 +1,94 @@
+import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+
+import { FieldError } from '@/components/Field';
+import { NumberField } from '@/components/form/NumberField';
+import { useFieldLink } from '@/hooks/useFieldLink';
+import { useParseResultStore } from '@/hooks/useLiveForm';
+import type { RaiseValues } from '@/types/formValues';
+
+import { ComparisonContext, ComparisonRow, RowHeading } from './ComparisonRow';
+
+interface NumberRowProps {
+  path: 'pay.amount' | 'weeklyHours' | 'commuteMinDaily';
+  label: string;
+  heading: ReactNode;
+  currency?: string;
+  onEditCurrent?: (text: string) => void;
+  onEditNew?: () => void;
+}
+
+/** One typed number of both jobs. Errors take the whole row, since a cell is too narrow. */
+export function NumberRow({
+  path,
+  label,
+  heading,
+  currency,
+  onEditCurrent,
+  onEditNew,
+}: NumberRowProps): ReactElement {
+  const { isTodayLocked } = use(ComparisonContext);
+  const [currentError, setCurrentError] = useState<string>();
+  const [newError, setNewError] = useState<string>();
+  const error = currentError ?? newError;
+
+  return (
+    <>
+      <ComparisonRow heading={heading}>
+        <NumberField
+          isLabelHidden
+          size="compact"
+          name={`currentJob.${path}`}
+          label={`${label} today`}
+          currency={currency}
+          isLocked={isTodayLocked}
+          onEdit={onEditCurrent}
+          onErrorChange={setCurrentError}
+        />
+        <NumberField
+          isLabelHidden
+          size="compact"
+          name={`newJob.${path}`}
+          label={`${label} with raise`}
+          currency={currency}
+          onEdit={onEditNew}
+          onErrorChange={setNewError}
+        />
+      </ComparisonRow>
+      {error !== undefined && (
+        <ComparisonRow>
+          <FieldError message={error} />
+        </ComparisonRow>
+      )}
+    </>
+  );
+}
+
+interface TimeRowProps {
+  path: 'weeklyHours' | 'commuteMinDaily';
+  label: string;
+  caption: string;
+  /** Replaces `label` and `caption` for screen readers. */
+  accessibilityLabel: string;
+}
+
+export function TimeRow({ path, label, caption, accessibilityLabel }: TimeRowProps): ReactElement {
+  const { setValue } = useFormContext<RaiseValues>();
+  const { getResult } = useParseResultStore();
+  const { isLinked, removeLink } = useFieldLink(path);
+
+  function copyToNewJob(text: string): void {
+    const isValid = getResult().errors[`currentJob.${path}`] === undefined;
+    if (isValid && isLinked()) setValue(`newJob.${path}`, text);
+  }
+
+  return (
+    <NumberRow
+      path={path}
+      label={accessibilityLabel}
+      heading={<RowHeading label={label} caption={caption} />}
+      onEditCurrent={copyToNewJob}
+      onEditNew={removeLink}
+    />
+  );
+}

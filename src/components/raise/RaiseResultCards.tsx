@@ -1,0 +1,84 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculateRaiseResult, createRaiseInput } from '@/calculations/raise';
+import { AppText } from '@/components/AppText';
+import { Card, CardInset } from '@/components/Card';
+import { RaiseBreakdownChart } from '@/components/charts/RaiseBreakdownChart';
+import { EmphasizedText } from '@/components/EmphasizedText';
+import { Footnote } from '@/components/Footnote';
+import { MetricRow } from '@/components/MetricRow';
+import { RowGroup } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatter } from '@/hooks/useFormatter';
+import { type Assumption, listRaiseAssumptions, RAISE_OMISSIONS } from '@/text/raiseAssumptions';
+import { describeRaiseVerdict, explainRaiseResult, listPayChanges } from '@/text/raiseResult';
+import { spacing } from '@/theme';
+import type { RaiseTerms } from '@/types/decision';
+import { isDeepEqual } from '@/utils/isDeepEqual';
+
+import { LifeHourChangeCard } from './LifeHourChangeCard';
+
+// Most keystrokes change no assumption.
+const AssumptionList = memo(function AssumptionList({
+  assumptions,
+}: {
+  assumptions: Assumption[];
+}): ReactElement {
+  return (
+    <Section title="Assumptions">
+      <RowGroup>
+        {assumptions.map((assumption) => (
+          <MetricRow key={assumption.label} {...assumption} />
+        ))}
+      </RowGroup>
+      <Footnote align="left">{RAISE_OMISSIONS}</Footnote>
+    </Section>
+  );
+}, isDeepEqual);
+
+interface RaiseResultCardsProps {
+  terms: RaiseTerms;
+  currency: string;
+}
+
+export const RaiseResultCards = memo(function RaiseResultCards({
+  terms,
+  currency,
+}: RaiseResultCardsProps): ReactElement {
+  const formatter = useFormatter();
+  const result = calculateRaiseResult(createRaiseInput(terms));
+  const verdict = describeRaiseVerdict(result);
+  useAnnouncement(`${verdict}. Real Raise ${formatter.formatPercentChange(result.realRaise)}.`);
+
+  return (
+    <>
+      <Card>
+        <View style={styles.verdict}>
+          <AppText role="heading" variant="heading">
+            {verdict}
+          </AppText>
+          <EmphasizedText variant="bodyCompact">
+            {explainRaiseResult(result, formatter)}
+          </EmphasizedText>
+        </View>
+        <RaiseBreakdownChart result={result} />
+        <CardInset style={styles.payChanges}>
+          <RowGroup>
+            {listPayChanges(terms, result, currency, formatter).map((payChange) => (
+              <MetricRow key={payChange.label} {...payChange} />
+            ))}
+          </RowGroup>
+        </CardInset>
+      </Card>
+      <LifeHourChangeCard result={result} currency={currency} />
+      <AssumptionList assumptions={listRaiseAssumptions(terms, formatter)} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  verdict: { gap: spacing.extraSmall },
+  payChanges: { paddingVertical: 0 },
+});

@@ -1,0 +1,69 @@
+import { type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { DialIcon } from '@/components/artwork/DialIcon';
+import { EmptyState } from '@/components/EmptyState';
+import { Section } from '@/components/Section';
+import { type LiveForm, useParsedValues } from '@/hooks/useLiveForm';
+import { useNextStep } from '@/hooks/useNextStep';
+import { RAISE_FIELD_NAMES } from '@/text/raiseFormText';
+import { colors, radii, spacing } from '@/theme';
+import type { RaiseTerms } from '@/types/decision';
+import type { RaiseValues } from '@/types/formValues';
+
+
+import { RaiseResultCards } from './RaiseResultCards';
+
+interface RaiseResultSectionProps {
+  form: LiveForm<RaiseValues, RaiseTerms>;
+  currency: string;
+}
+
+function MissingResult({ form }: Pick<RaiseResultSectionProps, 'form'>): ReactElement {
+  const nextStep = useDeferredValue(useNextStep(form, RAISE_FIELD_NAMES));
+  return (
+    <EmptyState
+      illustration={<DialIcon isOutline size={64} />}
+      title="No result yet"
+      message={`${nextStep} to see what the raise is worth after prices and hours.`}
+    />
+  );
+}
+
+function LiveResult({ form, currency }: RaiseResultSectionProps): ReactElement {
+  // The field and the summary bar render first; the cards follow without delaying the next key.
+  const terms = useDeferredValue(useParsedValues(form));
+  return terms ? (
+    <RaiseResultCards terms={terms} currency={currency} />
+  ) : (
+    <MissingResult form={form} />
+  );
+}
+
+export function RaiseResultSection(props: RaiseResultSectionProps): ReactElement {
+  const liveIndicator = (
+    <View style={styles.indicator}>
+      <View style={styles.dot} />
+      <AppText variant="caption" color="textMuted">
+        Updates as you type
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Section title="Result" accessory={liveIndicator}>
+      <LiveResult {...props} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: {
+    width: spacing.small,
+    height: spacing.small,
+    borderRadius: radii.pill,
+    backgroundColor: colors.positive,
+  },
+});

@@ -1,0 +1,21 @@
+import { useState } from 'react';
+
+import { createDecisionBase, useDecision } from '@/store/decisionStore';
+import { useProfile } from '@/store/profileStore';
+import type { RaiseDecision } from '@/types/decision';
+
+import { useNumberLocale } from './useNumberLocale';
+
+/** Returns the stored raise with `decisionId`, or a new one that is stored when first saved. */
+export function useRaiseDecision(decisionId: string | undefined): RaiseDecision {
+  const { currency } = useProfile();
+  const { languageTag } = useNumberLocale();
+  const [newDecision] = useState((): RaiseDecision => {
+    const date = new Date().toLocaleDateString(languageTag, { month: 'short', day: 'numeric' });
+    return { ...createDecisionBase(`Pay review, ${date}`, currency), type: 'raise', terms: null };
+  });
+  const requestedDecision = useDecision(decisionId);
+  const storedNewDecision = useDecision(newDecision.id);
+  const decision = requestedDecision ?? storedNewDecision;
+  return decision === undefined || decision.type === 'offer' ? newDecision : decision;
+}

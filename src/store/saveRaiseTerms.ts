@@ -1,0 +1,14 @@
+import type { RaiseDecision, RaiseTerms } from '@/types/decision';
+
+import { saveDecisionTerms } from './decisionStore';
+import { findKit, updateKit } from './kitStore';
+
+/** Saves `terms`. For a restored kit, this also starts the period for correcting them. */
+export async function saveRaiseTerms(decision: RaiseDecision, terms: RaiseTerms): Promise<boolean> {
+  const kit = findKit(decision.id);
+  const writes = [saveDecisionTerms(decision, terms)];
+  if (kit?.figuresBoundAt === null) {
+    writes.push(updateKit(kit.id, { figuresBoundAt: new Date().toISOString() }));
+  }
+  return (await Promise.all(writes)).every(Boolean);
+}
