@@ -4,7 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 import { Footnote } from '@/components/Footnote';
 import { LiveFormProvider } from '@/components/form/LiveFormProvider';
 import { PayField } from '@/components/form/PayField';
-import { ScheduleFields } from '@/components/form/ScheduleFields';
+import { DayFields, HoursFields } from '@/components/form/ScheduleFields';
 import { TaxRateField } from '@/components/form/TaxRateField';
 import { FormScreen } from '@/components/FormScreen';
 import { HideAmountsButton } from '@/components/HideAmountsButton';
@@ -40,7 +40,8 @@ export function IncomeScreen(): ReactElement {
           <PayField name="job" label="Income before tax" currency={currency} />
         </Section>
         <Section title="Time">
-          <ScheduleFields name="job" />
+          <HoursFields name="job" />
+          <DayFields name="job" />
         </Section>
         <Section title="Tax">
           <TaxRateField

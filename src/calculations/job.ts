@@ -1,11 +1,15 @@
 import Big from 'big.js';
 
+import type { NumberRange } from '@/types/estimate';
 import type { Job, JobTerms, Pay, WorkSchedule } from '@/types/job';
 
 export const WORK_WEEKS_PER_YEAR = 48;
 /** Hourly pay continues during paid leave, so it counts more weeks than are worked. */
 export const PAID_WEEKS_PER_YEAR = 52;
 export const MINUTES_PER_HOUR = 60;
+export const WEEKLY_HOURS_LIMITS: NumberRange = { min: 1, max: 100 };
+/** The limit for work and commute together. */
+export const MAX_WORKDAY_HOURS = 24;
 
 function countPayPeriodsPerYear(pay: Pay, weeklyHours: number): Big {
   switch (pay.period) {

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
-import { calculateAnnualPay, calculateWorkdayHours } from '@/calculations/job';
+import { calculateAnnualPay, calculateWorkdayHours, MAX_WORKDAY_HOURS } from '@/calculations/job';
 import type { JobValues, PayValues } from '@/types/formValues';
 import { type JobTerms, type Pay, PAY_PERIODS, type WorkSchedule } from '@/types/job';
 import { formatDecimalInput } from '@/utils/formatDecimalInput';
 import { roundNumber } from '@/utils/rounding';
 
 import { formatAmountInput, type MoneyContext } from './fieldText';
-import { COMMUTE_RULE, getAmountRule, MAX_WORKDAY_HOURS, WEEKLY_HOURS_RULE } from './limits';
+import { COMMUTE_RULE, getAmountRule, WEEKLY_HOURS_RULE } from './limits';
 import { createNumberSchema } from './numberSchemas';
 
 export const DEFAULT_JOB_VALUES: JobValues = {

@@ -1,3 +1,4 @@
+import { WEEKLY_HOURS_LIMITS } from '@/calculations/job';
 import { getCurrency } from '@/data/currencies';
 import type { NumberRange } from '@/types/estimate';
 
@@ -14,7 +15,6 @@ export const WORKDAYS_LIMITS: NumberRange = { min: 1, max: 7 };
 export const PAYMENTS_PER_YEAR_LIMITS: NumberRange = { min: 12, max: 16 };
 export const ADULTS_LIMITS: NumberRange = { min: 1, max: 10 };
 export const CHILDREN_LIMITS: NumberRange = { min: 0, max: 12 };
-export const MAX_WORKDAY_HOURS = 24;
 
 const MAX_ANNUAL_INCOME = 100_000_000;
 /** Ordinary pay in a currency with at least this many units per US dollar exceeds the limit. */
@@ -22,8 +22,7 @@ const SMALL_UNIT_RATE = 300;
 const SMALL_UNIT_MULTIPLIER = 10_000;
 
 export const WEEKLY_HOURS_RULE: NumberRule = {
-  min: 1,
-  max: 100,
+  ...WEEKLY_HOURS_LIMITS,
   maxFractionDigits: 2,
   describeLimits: (min, max) => `Enter ${min} to ${max} hours.`,
 };

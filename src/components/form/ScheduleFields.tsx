@@ -7,20 +7,21 @@ import { type JobName, useDayFields } from '@/hooks/useJobFields';
 
 import { NumberField } from './NumberField';
 
-/** The hours, commute, workdays and remote days of the job at `name`. */
-export function ScheduleFields({ name }: { name: JobName }): ReactElement {
-  const { workdays, remoteDays } = useDayFields(name);
-
+export function HoursFields({ name }: { name: JobName }): ReactElement {
   return (
-    <>
-      <Columns>
-        <NumberField name={`${name}.weeklyHours`} label="Work hours" unit="h a week" />
-        <NumberField name={`${name}.commuteMinDaily`} label="Round-trip commute" unit="min a day" />
-      </Columns>
-      <RowCard>
-        <Stepper label="Workdays" caption="Each week" {...workdays} />
-        <Stepper label="Remote days" caption="Workdays with no commute" {...remoteDays} />
-      </RowCard>
-    </>
+    <Columns>
+      <NumberField name={`${name}.weeklyHours`} label="Work hours" unit="h a week" />
+      <NumberField name={`${name}.commuteMinDaily`} label="Round-trip commute" unit="min a day" />
+    </Columns>
+  );
+}
+
+export function DayFields({ name }: { name: JobName }): ReactElement {
+  const { workdays, remoteDays } = useDayFields(name);
+  return (
+    <RowCard>
+      <Stepper label="Workdays" caption="Each week" {...workdays} />
+      <Stepper label="Remote days" caption="Workdays with no commute" {...remoteDays} />
+    </RowCard>
   );
 }

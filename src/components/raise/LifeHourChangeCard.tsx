@@ -10,20 +10,15 @@ import { MetricStrip } from '@/components/MetricStrip';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getChangeColor, getChangeDirection } from '@/text/change';
+import { DIRECTION_TONES } from '@/text/estimateDirection';
 import { spacing, type Tone, tones } from '@/theme';
 import type { RaiseResult } from '@/types/raise';
-
-const TONES_BY_DIRECTION = {
-  increase: 'positive',
-  decrease: 'negative',
-  unchanged: 'neutral',
-} as const;
 
 /** The card is tinted only when the change has the same direction before and after inflation. */
 function getTone({ lifeHourChange, realLifeHourChange }: RaiseResult): Tone {
   const direction = getChangeDirection(lifeHourChange);
   return direction === getChangeDirection(realLifeHourChange)
-    ? TONES_BY_DIRECTION[direction]
+    ? DIRECTION_TONES[direction]
     : 'neutral';
 }
 

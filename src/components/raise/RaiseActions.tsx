@@ -41,7 +41,7 @@ export function RaiseActions({ form, decision, kit }: RaiseActionsProps): ReactE
 
   async function writeDecision(namedDecision: RaiseDecision): Promise<boolean> {
     const { output } = form.getResult();
-    return output !== null && saveRaiseTerms(namedDecision, output);
+    return output !== null && saveRaiseTerms(namedDecision, output, kit);
   }
 
   function openKit(): void {
