@@ -5,7 +5,7 @@ from wagedial.serving import MAX_PAYLOAD_BYTES
 
 
 @pytest.fixture
-async def socket(pair, connect_socket):
+async def member_socket(pair, connect_socket):
     return await connect_socket(pair.first)
 
 
@@ -21,21 +21,21 @@ async def socket(pair, connect_socket):
         pytest.param(({"templateId": QUESTION_ID}, "Hello"), id="second argument"),
     ],
 )
-async def test_malformed_event_is_refused(socket, payload):
-    assert await socket.send_payload(payload) == {"error": "invalid_request"}
+async def test_malformed_event_is_refused(member_socket, payload):
+    assert await member_socket.send_payload(payload) == {"error": "invalid_request"}
 
 
-async def test_unknown_template_is_refused(socket):
-    assert await socket.send_template("Call me") == {"error": "unknown_template"}
+async def test_unknown_template_is_refused(member_socket):
+    assert await member_socket.send_template("Call me") == {"error": "unknown_template"}
 
 
-async def test_reply_to_own_question_is_refused(socket):
-    await socket.send_template(QUESTION_ID)
+async def test_reply_to_own_question_is_refused(member_socket):
+    await member_socket.send_template(QUESTION_ID)
 
-    assert await socket.send_template(REPLY_ID) == {"error": "no_question_to_answer"}
+    assert await member_socket.send_template(REPLY_ID) == {"error": "no_question_to_answer"}
 
 
-async def test_oversized_frame_closes_the_connection(socket):
-    await socket.client.emit("message:send", {"templateId": "x" * MAX_PAYLOAD_BYTES})
+async def test_oversized_frame_closes_the_connection(member_socket):
+    await member_socket.client.emit("message:send", {"templateId": "x" * MAX_PAYLOAD_BYTES})
 
-    assert await socket.wait_for_disconnect() == "transport error"
+    assert await member_socket.wait_for_disconnect() == "transport error"

@@ -30,7 +30,7 @@ FOREIGN_REQUESTS = {
 
 
 @pytest.fixture
-async def room(pair):
+async def buyer_room(pair):
     """An open room of pair.first, who has an unanswered question and an unanswered prompt."""
     room = await open_room(pair.first)
     await send_template(pair.first, QUESTION_ID)
@@ -67,14 +67,14 @@ async def read_twin_state(member, room):
     ],
 )
 async def test_request_of_a_third_account_is_refused_and_changes_nothing(
-    pair, room, third_member, request_name, expected_error
+    pair, buyer_room, third_member, request_name, expected_error
 ):
-    initial_state = await read_twin_state(pair.first, room)
+    initial_state = await read_twin_state(pair.first, buyer_room)
 
-    response = await FOREIGN_REQUESTS[request_name](third_member, room)
+    response = await FOREIGN_REQUESTS[request_name](third_member, buyer_room)
 
     assert get_error(response) == expected_error
-    assert await read_twin_state(pair.first, room) == initial_state
+    assert await read_twin_state(pair.first, buyer_room) == initial_state
 
 
 @pytest.mark.parametrize(
@@ -82,7 +82,7 @@ async def test_request_of_a_third_account_is_refused_and_changes_nothing(
     [(REPLY_ID, "no_question_to_answer"), (PROMPT_REPLY_ID, "room_not_open")],
 )
 async def test_third_account_cannot_reply(
-    room, third_member, connect_socket, template_id, expected_error_code
+    buyer_room, third_member, connect_socket, template_id, expected_error_code
 ):
     socket = await connect_socket(third_member)
 
