@@ -14,6 +14,7 @@ from wagedial.errors import ErrorResponse
 from wagedial.health.routes import router as health_router
 from wagedial.hub.routes import router as hub_router
 from wagedial.messages.routes import router as messages_router
+from wagedial.middleware import NoStoreMiddleware
 from wagedial.purchases.routes import router as purchases_router
 from wagedial.rooms.routes import router as rooms_router
 from wagedial.safety.routes import router as safety_router
@@ -35,6 +36,7 @@ def create_api(burst_limiter: BurstLimiter, lifespan: Lifespan[FastAPI] | None =
         },
     )
     add_error_handlers(api)
+    api.add_middleware(NoStoreMiddleware)
     api.include_router(health_router)
     api.include_router(accounts_router)
     api.include_router(create_auth_router(burst_limiter))
