@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme';
 
@@ -12,9 +12,16 @@ interface ChipProps {
   onPress: () => void;
   /** `radio` for one choice among several chips, `checkbox` for an independent filter. */
   role?: 'radio' | 'checkbox';
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  style,
+}: ChipProps): ReactElement {
   return (
     <Touchable
       role={role}
@@ -22,7 +29,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps):
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, style]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         <AppText
@@ -40,6 +47,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps):
 const styles = StyleSheet.create({
   touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
+    alignItems: 'center',
     paddingVertical: spacing.small,
     paddingHorizontal: spacing.cardPadding,
     borderWidth: 1,

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardToolbar,
   type KeyboardToolbarProps,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +23,16 @@ const toolbarColors = {
   ripple: colors.divider,
 };
 const toolbarTheme: KeyboardToolbarProps['theme'] = { light: toolbarColors, dark: toolbarColors };
+
+/** Without a keyboard the toolbar waits below the screen, where screen readers would find it. */
+function FormToolbar(): ReactElement {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return (
+    <View aria-hidden={!isKeyboardVisible} style={[StyleSheet.absoluteFill, styles.toolbarLayer]}>
+      <KeyboardToolbar theme={toolbarTheme} />
+    </View>
+  );
+}
 
 interface FormScreenProps {
   header: ReactNode;
@@ -50,7 +61,11 @@ export function FormScreen({ header, hero, children }: FormScreenProps): ReactEl
         {hero}
         <View style={screenStyles.content}>{children}</View>
       </KeyboardAwareScrollView>
-      <KeyboardToolbar theme={toolbarTheme} />
+      <FormToolbar />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbarLayer: { pointerEvents: 'box-none', overflow: 'hidden' },
+});
