@@ -12,7 +12,8 @@ import { SearchField } from '@/components/SearchField';
 import { SplitRow } from '@/components/SplitRow';
 import { PLACES, PROFILED_PLACES, searchPlaces } from '@/data/places';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { describePlaceCount, NO_PLACE_FOUND_HINT } from '@/text/place';
+import { formatCount } from '@/text/count';
+import { NO_PLACE_FOUND_HINT } from '@/text/place';
 import { spacing } from '@/theme';
 
 const titleRow = (
@@ -21,7 +22,7 @@ const titleRow = (
       Atlas
     </AppText>
     <AppText variant="small" color="textSecondary">
-      {`${describePlaceCount(PLACES.length)} · ${PROFILED_PLACES.length} with a profile`}
+      {`${formatCount(PLACES.length, 'place')} · ${PROFILED_PLACES.length} with a profile`}
     </AppText>
   </SplitRow>
 );
@@ -35,7 +36,7 @@ export function AtlasScreen(): ReactElement {
     [matchingPlaces, filter],
   );
   useAnnouncement(
-    places.length < PLACES.length ? `${describePlaceCount(places.length)} found` : null,
+    places.length < PLACES.length ? `${formatCount(places.length, 'place')} found` : null,
   );
 
   const isHiddenByFilter = matchingPlaces.length > 0;
@@ -45,7 +46,7 @@ export function AtlasScreen(): ReactElement {
       title="No place found"
       message={
         isHiddenByFilter
-          ? `The filter hides ${describePlaceCount(matchingPlaces.length)} matching your search.`
+          ? `The filter hides ${formatCount(matchingPlaces.length, 'place')} matching your search.`
           : NO_PLACE_FOUND_HINT
       }
     >

@@ -1,6 +1,8 @@
 import { isRange } from '@/calculations/estimate';
 import type { Tone } from '@/theme';
 import type { Estimate } from '@/types/estimate';
+import type { Formatter } from '@/utils/formatter';
+import { roundEstimate } from '@/utils/rounding';
 
 import { type ChangeDirection, getChangeDirection } from './change';
 
@@ -20,4 +22,9 @@ export function getEstimateDirection(change: Estimate, fractionDigits?: number):
   if (!isRange(change)) return getChangeDirection(change, fractionDigits);
   if (change.min > 0) return 'increase';
   return change.max < 0 ? 'decrease' : 'uncertain';
+}
+
+/** Formats a fractional `change`. A range rounds to whole percentages, since tenths mean nothing. */
+export function formatEstimatedChange(change: Estimate, formatter: Formatter): string {
+  return formatter.formatPercentChange(isRange(change) ? roundEstimate(change, 2) : change);
 }

@@ -31,10 +31,6 @@ export function describeExchangeRate(
   return `1 ${baseCurrency} = ${rateText} ${quoteCurrency} (${year} average)`;
 }
 
-export function describePlaceCount(placeCount: number): string {
-  return placeCount === 1 ? '1 place' : `${placeCount} places`;
-}
-
 export function describeRelativePrice(relativePrice: Estimate, formatter: Formatter): string {
   return `${formatter.formatNumber(relativePrice, PRICE_FRACTION_DIGITS)}×`;
 }
@@ -59,8 +55,4 @@ export function describeLowConfidence(place: Place, homePlace: Place): string | 
   return roughPlace
     ? `The ${roughPlace.name} profile is modelled from averages. Real pay and prices may be quite different.`
     : null;
-}
-
-export function describePriceScale(homePlace: Place): string {
-  return `A price level of 1 is the same as in ${homePlace.name}; 2 is twice as expensive.`;
 }

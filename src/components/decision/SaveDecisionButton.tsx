@@ -31,7 +31,7 @@ export function SaveDecisionButton<Edited extends Decision>({
     const { output } = form.getResult();
     if (output === null || !(await saveDecisionTerms({ ...decision, name }, output))) return;
     playHaptic('success');
-    showToast({ tone: 'positive', icon: Check, title: 'Saved in Decide' });
+    showToast({ tone: 'positive', icon: Check, title: 'Saved to Decide' });
   }
 
   function openSheet(): void {

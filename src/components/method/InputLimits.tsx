@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { MAX_WORKDAY_HOURS } from '@/calculations/job';
 import { MetricRow } from '@/components/MetricRow';
 import { RowCard } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
@@ -9,7 +10,6 @@ import {
   COMMUTE_RULE,
   getAmountRule,
   INFLATION_RULE,
-  MAX_WORKDAY_HOURS,
   RELATIVE_PRICE_RULE,
   TAX_RATE_RULE,
   WEEKLY_HOURS_RULE,

@@ -5,8 +5,7 @@ import { useFormContext } from 'react-hook-form';
 import { getBounds } from '@/calculations/estimate';
 import { calculateNationalRelativePrice } from '@/calculations/placePrices';
 import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
-import { NumberField } from '@/components/form/NumberField';
+import { RangeField } from '@/components/form/RangeField';
 import { formatRangeInput } from '@/forms/fieldText';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { PRICE_FRACTION_DIGITS } from '@/text/place';
@@ -16,14 +15,10 @@ import type { HomeModel } from '@/types/incomeOverview';
 import type { Place } from '@/types/place';
 import { roundEstimate } from '@/utils/rounding';
 
-export function PriceRangeFields({ name, unit }: { name: string; unit: string }): ReactElement {
-  return (
-    <Columns>
-      <NumberField name={`${name}.min`} label="Lowest price level" unit={unit} />
-      <NumberField name={`${name}.max`} label="Highest price level" unit={unit} />
-    </Columns>
-  );
-}
+export const PRICE_FIELD_LABELS = {
+  minLabel: 'Lowest price level',
+  maxLabel: 'Highest price level',
+};
 
 interface RelativePriceFieldsProps {
   /** The key of the RangeValues in the surrounding form. */
@@ -45,7 +40,12 @@ export function RelativePriceFields({ name, place, home }: RelativePriceFieldsPr
 
   return (
     <>
-      <PriceRangeFields name={name} unit="× home" />
+      <RangeField
+        {...PRICE_FIELD_LABELS}
+        name={name}
+        unit="× home"
+        hint={`1 is the same as in ${home.place.name}; 2 is twice as expensive.`}
+      />
       {nationalPrice && (
         <Button
           variant="secondary"

@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useCallback } from 'react';
 
 import { calculateDestinationResult, calculateHomeBuyingPower } from '@/calculations/destination';
 import { isPointRange } from '@/calculations/estimate';
-import { AppText } from '@/components/AppText';
 import { Columns } from '@/components/Columns';
 import { Footnote } from '@/components/Footnote';
 import { LiveFormProvider } from '@/components/form/LiveFormProvider';
@@ -18,7 +17,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { type ParseResultStore, useLiveForm, useParsedValues } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { summarizeDestination } from '@/text/destination';
-import { describePriceScale, describeTypicalTaxRate, WIDENED_RANGE_NOTE } from '@/text/place';
+import { describeTypicalTaxRate, WIDENED_RANGE_NOTE } from '@/text/place';
 import type { Baseline } from '@/types/baseline';
 import type { HomeModel } from '@/types/incomeOverview';
 import type { Place } from '@/types/place';
@@ -37,9 +36,6 @@ function AssumptionFields({ place, home }: DestinationProps): ReactElement {
   const formatter = useFormatter();
   return (
     <Section title="Your assumptions" accessory={<Footnote>Saved as you type</Footnote>}>
-      <AppText variant="small" color="textSecondary">
-        {describePriceScale(home.place)}
-      </AppText>
       <RelativePriceFields name="relativePrice" place={place} home={home} />
       <Columns>
         <NumberField name="taxRate" label="Tax rate" unit="%" />

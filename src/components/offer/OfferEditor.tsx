@@ -1,0 +1,86 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { listOfferFactors } from '@/calculations/offer';
+import { DraftGuard } from '@/components/decision/DraftGuard';
+import { SaveDecisionButton } from '@/components/decision/SaveDecisionButton';
+import { Footnote } from '@/components/Footnote';
+import { LiveFormProvider } from '@/components/form/LiveFormProvider';
+import { FormScreen } from '@/components/FormScreen';
+import { HideAmountsButton } from '@/components/HideAmountsButton';
+import { StackHeader } from '@/components/StackHeader';
+import { getPlace } from '@/data/places';
+import { createOfferSchema, createOfferValues, formatOfferValues } from '@/forms/offerForm';
+import { useLiveForm } from '@/hooks/useLiveForm';
+import { useNumberLocale } from '@/hooks/useNumberLocale';
+import { saveDecision, useDecision } from '@/store/decisionStore';
+import type { OfferDecision, OfferTerms, OfferValues } from '@/types/offer';
+
+import { BaselineNotice } from './BaselineNotice';
+import { OfferChecklist } from './OfferChecklist';
+import { OfferFields } from './OfferFields';
+import { OfferResultSection } from './OfferResultSection';
+import { OfferSummaryBar } from './OfferSummaryBar';
+
+interface OfferEditorProps {
+  /** A stored offer, or a new one that is not stored yet. Only its first value is read. */
+  initialDecision: OfferDecision;
+  /** The place of a new offer. The default is home. */
+  initialPlaceId?: string;
+}
+
+export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProps): ReactElement {
+  const locale = useNumberLocale();
+  const [localDecision, setLocalDecision] = useState(initialDecision);
+  const storedDecision = useDecision(localDecision.id);
+  const isStored = storedDecision?.type === 'offer';
+  const { baseline, terms, draftValues } = isStored ? storedDecision : localDecision;
+  const { homePlaceId } = baseline;
+
+  function formatTerms(offerTerms: OfferTerms | null): OfferValues {
+    return offerTerms
+      ? formatOfferValues(offerTerms, baseline, locale)
+      : createOfferValues(initialPlaceId ?? homePlaceId, baseline, locale);
+  }
+
+  const createSchema = useCallback(
+    (values: OfferValues) => createOfferSchema(values, homePlaceId, locale),
+    [homePlaceId, locale],
+  );
+  const form = useLiveForm(draftValues ?? formatTerms(terms), createSchema);
+  const place = getPlace(useWatch({ control: form.methods.control, name: 'placeId' }));
+  const decision = isStored ? storedDecision : { ...localDecision, name: `Offer in ${place.name}` };
+
+  function updateDecision(changes: Partial<OfferDecision>): void {
+    if (isStored) void saveDecision({ ...decision, ...changes });
+    else setLocalDecision({ ...decision, ...changes });
+  }
+
+  const header = (
+    <>
+      <StackHeader title={terms ? decision.name : 'Offer Reader'} action={<HideAmountsButton />} />
+      <OfferSummaryBar form={form} baseline={baseline} />
+    </>
+  );
+
+  return (
+    <LiveFormProvider form={form}>
+      <FormScreen header={header}>
+        <DraftGuard decision={decision} form={form} formatTerms={formatTerms} />
+        <BaselineNotice
+          baseline={baseline}
+          onUpdate={(current) => updateDecision({ baseline: current, currency: current.currency })}
+        />
+        <OfferFields baseline={baseline} />
+        <OfferResultSection form={form} baseline={baseline} />
+        <OfferChecklist
+          factors={listOfferFactors(place, getPlace(homePlaceId))}
+          checkedFactors={decision.checkedFactors}
+          onChange={(checkedFactors) => updateDecision({ checkedFactors })}
+        />
+        <SaveDecisionButton decision={decision} form={form} />
+        <Footnote>An illustrative estimate, not advice.</Footnote>
+      </FormScreen>
+    </LiveFormProvider>
+  );
+}

@@ -1,0 +1,106 @@
+import { memo, type ReactElement, useDeferredValue } from 'react';
+
+import { isPointRange } from '@/calculations/estimate';
+import { calculateOfferResult } from '@/calculations/offer';
+import { AppText } from '@/components/AppText';
+import { DialIcon } from '@/components/artwork/DialIcon';
+import { ModelBadge } from '@/components/Badge';
+import { EmphasizedText } from '@/components/EmphasizedText';
+import { EmptyState } from '@/components/EmptyState';
+import { Footnote } from '@/components/Footnote';
+import { MetricRow } from '@/components/MetricRow';
+import { LowConfidenceBanner } from '@/components/place/LowConfidenceBanner';
+import { RowGroup } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import { getPlace } from '@/data/places';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatter } from '@/hooks/useFormatter';
+import { type LiveForm, useParsedValues } from '@/hooks/useLiveForm';
+import { useNextStep } from '@/hooks/useNextStep';
+import {
+  describeOfferConversion,
+  describeOfferHeadline,
+  listOfferAssumptions,
+  OFFER_FIELD_NAMES,
+  summarizeOffer,
+} from '@/text/offer';
+import { describeExchangeRate, describeLowConfidence, WIDENED_RANGE_NOTE } from '@/text/place';
+import { RAISE_OMISSIONS } from '@/text/raiseAssumptions';
+import type { Baseline } from '@/types/baseline';
+import type { OfferTerms, OfferValues } from '@/types/offer';
+
+import { MoneyTimeCards } from './MoneyTimeCards';
+import { OfferLifeHourCard } from './OfferLifeHourCard';
+
+const TITLE = 'Money and time';
+const modelBadge = <ModelBadge />;
+
+const OfferReading = memo(function OfferReading({
+  terms,
+  baseline,
+}: {
+  terms: OfferTerms;
+  baseline: Baseline;
+}): ReactElement {
+  const formatter = useFormatter();
+  const result = calculateOfferResult(terms, baseline);
+  const conversion = describeOfferConversion(terms, baseline, result, formatter);
+  const assumedRange = terms.assumedRelativePrice ?? terms.homePriceFactor;
+  const warning =
+    terms.placeId === baseline.homePlaceId
+      ? null
+      : describeLowConfidence(getPlace(terms.placeId), getPlace(baseline.homePlaceId));
+  useAnnouncement(summarizeOffer(result, baseline.currency, formatter));
+
+  return (
+    <>
+      <Section title={TITLE} accessory={modelBadge}>
+        <AppText role="heading" variant="heading">
+          {describeOfferHeadline(result)}
+        </AppText>
+        <MoneyTimeCards result={result} currency={baseline.currency} />
+        {conversion !== null && <EmphasizedText>{conversion}</EmphasizedText>}
+        <OfferLifeHourCard result={result} currency={baseline.currency} />
+        {assumedRange && isPointRange(assumedRange) && (
+          <Footnote align="left">{WIDENED_RANGE_NOTE}</Footnote>
+        )}
+        {warning !== null && <LowConfidenceBanner message={warning} />}
+      </Section>
+      <Section title="Assumptions">
+        <RowGroup>
+          {listOfferAssumptions(terms, baseline, result, formatter).map((assumption) => (
+            <MetricRow key={assumption.label} {...assumption} />
+          ))}
+        </RowGroup>
+        <Footnote align="left">
+          {result.exchangeRate && `${describeExchangeRate(result.exchangeRate, formatter)}. `}
+          {RAISE_OMISSIONS}
+        </Footnote>
+      </Section>
+    </>
+  );
+});
+
+interface OfferResultSectionProps {
+  form: LiveForm<OfferValues, OfferTerms>;
+  baseline: Baseline;
+}
+
+function MissingResult({ form }: Pick<OfferResultSectionProps, 'form'>): ReactElement {
+  const nextStep = useDeferredValue(useNextStep(form, OFFER_FIELD_NAMES));
+  return (
+    <Section title={TITLE} accessory={modelBadge}>
+      <EmptyState
+        illustration={<DialIcon isOutline size={64} />}
+        title="No result yet"
+        message={`${nextStep} to read this offer in money and time.`}
+      />
+    </Section>
+  );
+}
+
+export function OfferResultSection({ form, baseline }: OfferResultSectionProps): ReactElement {
+  // Deferred, so that the cards never delay the field or OfferSummaryBar.
+  const terms = useDeferredValue(useParsedValues(form));
+  return terms ? <OfferReading terms={terms} baseline={baseline} /> : <MissingResult form={form} />;
+}
