@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
@@ -39,11 +40,20 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const tone = isDestructive ? 'negative' : 'accent';
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** The keyboard shrinks the dialog; a text field is its last content. */
+  function revealTextField(): void {
+    if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <ModalFrame position="center" {...modalProps}>
       <Card tone={tone} style={[styles.card, { marginBottom: insets.bottom + spacing.medium }]}>
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={revealTextField}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

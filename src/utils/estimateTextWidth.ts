@@ -3,10 +3,12 @@ const SEPARATOR_WIDTH = 0.3;
 const DIGIT_WIDTH = 0.66;
 const LOWERCASE_WIDTH = 0.6;
 const OTHER_GLYPH_WIDTH = 0.9;
+const WIDE_GLYPH_WIDTH = 1.05;
 
 function getGlyphWidth(character: string): number {
   if (/[\s.,:'’]/.test(character)) return SEPARATOR_WIDTH;
   if (/[\d+−$€£¥]/.test(character)) return DIGIT_WIDTH;
+  if (/[%MWmw₩→]/.test(character)) return WIDE_GLYPH_WIDTH;
   return /[a-z]/.test(character) ? LOWERCASE_WIDTH : OTHER_GLYPH_WIDTH;
 }
 
