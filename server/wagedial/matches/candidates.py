@@ -13,8 +13,8 @@ from sqlalchemy import (
     true,
     union_all,
     update,
-    values,
 )
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -83,8 +83,11 @@ def _select_best_candidate() -> Select[Account]:
         .table_valued(column("band_offset", Integer))
         .render_derived()
     )
-    stages = values(column("career_stage", String), name="stages").data(
-        [(career_stage.value,) for career_stage in CareerStage]
+    # Not a VALUES list, which would exclude the statement from SQLAlchemy's compilation cache.
+    stages = (
+        func.unnest(array([career_stage.value for career_stage in CareerStage]))
+        .table_valued(column("career_stage", String))
+        .render_derived()
     )
     longest_waiting = (
         _select_allowed_accounts()
