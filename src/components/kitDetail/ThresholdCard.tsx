@@ -1,0 +1,70 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ThresholdText } from '@/text/kit/threshold';
+import { spacing } from '@/theme';
+
+import { AppText } from '../AppText';
+import { DialIcon } from '../artwork/DialIcon';
+import { Card, CardInset } from '../Card';
+import { EmphasizedText } from '../EmphasizedText';
+import { FittedText } from '../FittedText';
+import { Icon } from '../Icon';
+import { rowStyles } from '../RowContent';
+import { RowGroup } from '../RowGroup';
+
+function DetailRow({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+  return (
+    <View style={rowStyles.row}>
+      <Icon icon={icon} color="accent" size={18} />
+      <EmphasizedText variant="small" style={rowStyles.text}>
+        {text}
+      </EmphasizedText>
+    </View>
+  );
+}
+
+export function ThresholdCard({ threshold }: { threshold: ThresholdText }): ReactElement {
+  const { amount, unit, summary, afterInflation, timeAlternatives } = threshold;
+  useAnnouncement(`Your threshold is ${amount} ${unit}.`);
+
+  return (
+    <Card tone="accent">
+      <View style={styles.header}>
+        <View accessible style={styles.figure}>
+          <AppText variant="overline" color="accent">
+            Your threshold
+          </AppText>
+          <FittedText variant="display">{amount}</FittedText>
+          <AppText variant="caption" color="textMuted">
+            {unit}
+          </AppText>
+        </View>
+        <DialIcon size={68} />
+      </View>
+      <EmphasizedText style={styles.summary}>{summary}</EmphasizedText>
+      <CardInset style={styles.details}>
+        <RowGroup>
+          {timeAlternatives !== null && <DetailRow icon={Clock} text={timeAlternatives} />}
+          <DetailRow icon={Tag} text={afterInflation} />
+        </RowGroup>
+      </CardInset>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    gap: spacing.medium,
+    paddingTop: spacing.extraSmall,
+    paddingHorizontal: spacing.extraSmall,
+  },
+  figure: { flex: 1, gap: 2 },
+  summary: { paddingHorizontal: spacing.extraSmall },
+  details: { paddingVertical: 2 },
+});
