@@ -1,0 +1,104 @@
+import Info from 'lucide-react-native/icons/info';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { type CompleteDecision, measureBaseline, measureDecision } from '@/calculations/comparison';
+import { isRange } from '@/calculations/estimate';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatter } from '@/hooks/useFormatter';
+import { listComparisonNotes, listComparisonRows } from '@/text/comparison';
+import type { Baseline } from '@/types/baseline';
+
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { Card } from '../Card';
+import { ConfidenceBadge } from '../ConfidenceBadge';
+import { ToolCards } from '../decide/ToolCards';
+import { Footnote } from '../Footnote';
+import { UnverifiedBadge } from '../place/PlaceBadge';
+import { Section } from '../Section';
+import { SplitRow } from '../SplitRow';
+import { ComparisonBars } from './ComparisonBars';
+import { type ComparisonColumn, getDecisionColor, TODAY_COLOR } from './comparisonColumn';
+import { ComparisonTable } from './ComparisonTable';
+import { DecisionPickers } from './DecisionPickers';
+
+const COMPARED_DECISION_COUNT = 2;
+
+interface ComparisonProps {
+  baseline: Baseline;
+  /** At least one. The first two are compared until the user chooses others. */
+  decisions: CompleteDecision[];
+}
+
+export function Comparison({ baseline, decisions }: ComparisonProps): ReactElement {
+  const formatter = useFormatter();
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const selectedDecisions =
+    selectedIds?.flatMap((selectedId) => decisions.filter(({ id }) => id === selectedId)) ??
+    decisions.slice(0, COMPARED_DECISION_COUNT);
+  const today: ComparisonColumn = {
+    name: 'Today',
+    color: TODAY_COLOR,
+    job: measureBaseline(baseline),
+  };
+  const columns = [
+    today,
+    ...selectedDecisions.map((decision, index) => ({
+      name: decision.name,
+      color: getDecisionColor(index),
+      job: measureDecision(decision, baseline),
+    })),
+  ];
+  const jobs = columns.map(({ job }) => job);
+  useAnnouncement(
+    `Comparing today with ${selectedDecisions.map(({ name }) => name).join(' and ')}.`,
+  );
+
+  return (
+    <>
+      <AppText role="heading" variant="overline" color="accent">
+        Today, compared with
+      </AppText>
+      <DecisionPickers
+        decisions={decisions}
+        selectedDecisions={selectedDecisions}
+        onChange={setSelectedIds}
+      />
+      <Card>
+        <View>
+          <AppText role="heading" variant="subheading">
+            Life-Hour
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            Take-home for each hour of work and commute
+          </AppText>
+        </View>
+        <ComparisonBars today={today} columns={columns} currency={baseline.currency} />
+        {jobs.some(({ lifeHour }) => isRange(lifeHour)) && (
+          <SplitRow>
+            <UnverifiedBadge />
+            <ConfidenceBadge confidence="low" />
+          </SplitRow>
+        )}
+      </Card>
+      <ComparisonTable
+        columns={columns}
+        rows={listComparisonRows(jobs, baseline.currency, formatter)}
+      />
+      <Footnote align="left">{listComparisonNotes(jobs, formatter).join(' ')}</Footnote>
+      <Banner
+        tone="info"
+        icon={Info}
+        title="Money and time only"
+        message="Team, growth and stability are not in these figures. Only you can weigh those."
+      />
+      {decisions.length < COMPARED_DECISION_COUNT && (
+        <Section title="Add a second decision">
+          <ToolCards />
+        </Section>
+      )}
+      <Footnote>An illustrative estimate, not advice.</Footnote>
+    </>
+  );
+}

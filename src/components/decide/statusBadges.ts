@@ -1,0 +1,16 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ComponentProps } from 'react';
+
+import type { DecisionStatus } from '@/types/decision';
+
+import type { Badge } from '../Badge';
+
+export const STATUS_BADGES: Record<DecisionStatus, ComponentProps<typeof Badge>> = {
+  draft: { label: 'Draft' },
+  saved: { label: 'Saved', tone: 'info' },
+  purchasePending: { label: 'Purchase pending', tone: 'warning', icon: Clock },
+  kitPurchased: { label: 'Kit purchased', tone: 'accent', icon: Check },
+  archived: { label: 'Archived', icon: Archive },
+};

@@ -1,0 +1,49 @@
+import type { Decision, DecisionBase, DecisionStatus } from '@/types/decision';
+
+import { createDecisionBase, decisionStore, saveDecision } from './decisionStore';
+import { kitStore, useIsPurchasePending, useKit } from './kitStore';
+
+/** Returns the status that `decision` has while it is not archived. */
+export function useActiveStatus(decision: Decision): Exclude<DecisionStatus, 'archived'> {
+  const kit = useKit(decision.id);
+  const isPurchasePending = useIsPurchasePending(decision.id);
+  if (kit) return 'kitPurchased';
+  if (isPurchasePending) return 'purchasePending';
+  return decision.terms === null ? 'draft' : 'saved';
+}
+
+function updateDecision(
+  decisionId: string,
+  changes: Partial<Pick<DecisionBase, 'name' | 'isArchived'>>,
+): Promise<boolean> {
+  const updatedAt = new Date().toISOString();
+  const { decisions } = decisionStore.getState();
+  return decisionStore.saveState({
+    decisions: decisions.map((decision) =>
+      decision.id === decisionId ? { ...decision, ...changes, updatedAt } : decision,
+    ),
+  });
+}
+
+export function renameDecision(decisionId: string, name: string): Promise<boolean> {
+  return updateDecision(decisionId, { name });
+}
+
+export function setDecisionArchived(decisionId: string, isArchived: boolean): Promise<boolean> {
+  return updateDecision(decisionId, { isArchived });
+}
+
+/** The copy has a new ID, so a kit stays with the original, as do unsaved edits. */
+export function duplicateDecision(decision: Decision, name: string): Promise<boolean> {
+  const copy = { ...decision, ...createDecisionBase(name, decision.currency) };
+  return saveDecision(copy.terms === null ? copy : { ...copy, draftValues: undefined });
+}
+
+/** Resolves to false, and keeps the decision, when it has a kit or a pending purchase. */
+export async function deleteDecision(decisionId: string): Promise<boolean> {
+  const { kits, pendingDecisionIds } = kitStore.getState();
+  const hasKit = kits.some((kit) => kit.decisionId === decisionId);
+  if (hasKit || pendingDecisionIds.includes(decisionId)) return false;
+  const { decisions } = decisionStore.getState();
+  return decisionStore.saveState({ decisions: decisions.filter(({ id }) => id !== decisionId) });
+}

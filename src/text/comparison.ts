@@ -1,0 +1,89 @@
+import { calculateAnnualHours, countCommuteDays } from '@/calculations/job';
+import type { ComparedJob, DecisionChanges } from '@/types/comparison';
+import type { Estimate } from '@/types/estimate';
+import type { Formatter } from '@/utils/formatter';
+
+import { describeExchangeRate } from './place';
+
+export interface ComparisonCell {
+  text: string;
+  /** Set for a change, whose sign selects the colour. */
+  change?: Estimate;
+}
+
+export interface ComparisonRow {
+  label: string;
+  /** One per job; null where the figure does not apply. */
+  cells: (ComparisonCell | null)[];
+}
+
+function isOffer({ changes }: ComparedJob): boolean {
+  return changes !== null && changes.realLifeHourChange === null;
+}
+
+function isRaise(job: ComparedJob): boolean {
+  return job.changes !== null && !isOffer(job);
+}
+
+function isPriceAdjusted({ netIncome, adjustedNetIncome }: ComparedJob): boolean {
+  return adjustedNetIncome !== netIncome;
+}
+
+function getMoneyChangeLabel(jobs: ComparedJob[]): string {
+  if (!jobs.some(isOffer)) return 'Real Raise';
+  return jobs.some(isRaise) ? 'Real Raise or money change' : 'Money change';
+}
+
+export function listComparisonRows(
+  jobs: ComparedJob[],
+  currency: string,
+  formatter: Formatter,
+): ComparisonRow[] {
+  const { formatWholeMoney, formatHours, formatNumber, formatPercentChange } = formatter;
+
+  function createValueRow(label: string, formatValue: (job: ComparedJob) => string): ComparisonRow {
+    return { label, cells: jobs.map((job) => ({ text: formatValue(job) })) };
+  }
+
+  function createChangeRow(label: string, key: keyof DecisionChanges): ComparisonRow {
+    const cells = jobs.map(({ changes }) => {
+      const change = changes?.[key] ?? null;
+      return change === null ? null : { text: formatPercentChange(change), change };
+    });
+    return { label, cells };
+  }
+
+  return [
+    createValueRow('Income', (job) => formatWholeMoney(job.grossIncome, currency)),
+    createValueRow('Take-home', (job) => formatWholeMoney(job.netIncome, currency)),
+    jobs.some(isPriceAdjusted) &&
+      createValueRow('At home prices', (job) => formatWholeMoney(job.adjustedNetIncome, currency)),
+    createValueRow('Hours a week', ({ schedule }) => formatHours(schedule.weeklyHours)),
+    createValueRow('Commute', ({ schedule }) => `${formatNumber(schedule.commuteMinDaily)} min`),
+    createValueRow('Days on site', ({ schedule }) => {
+      return `${formatNumber(countCommuteDays(schedule))} of ${formatNumber(schedule.workdaysWeek)}`;
+    }),
+    createValueRow('Time a year', ({ schedule }) => formatHours(calculateAnnualHours(schedule), 0)),
+    createChangeRow(getMoneyChangeLabel(jobs), 'moneyChange'),
+    createChangeRow('Life-Hour', 'lifeHourChange'),
+    jobs.some(isRaise) && createChangeRow('Life-Hour after inflation', 'realLifeHourChange'),
+  ].filter((row) => row !== false);
+}
+
+/** Returns the sentences that state what the comparison of `jobs` assumes. */
+export function listComparisonNotes(jobs: ComparedJob[], formatter: Formatter): string[] {
+  const exchangeRates = jobs.flatMap(({ exchangeRate }) => exchangeRate ?? []);
+  return [
+    'Amounts are for a year. Each decision is measured against your income as it is now, so its changes can differ from the saved result.',
+    jobs.some(isOffer) &&
+      'An offer’s money change is its take-home pay at home prices, with no inflation taken off.',
+    ...new Set(
+      exchangeRates.map((rate) => `Converted at ${describeExchangeRate(rate, formatter)}.`),
+    ),
+  ].filter((note) => note !== false);
+}
+
+/** Splits a formatted range into its two lines: "$20" and "to $25". A single value is one line. */
+export function splitRangeText(text: string): string[] {
+  return text.split(/ (?=to )/);
+}
