@@ -2,8 +2,6 @@ import { WEEKLY_HOURS_LIMITS } from '@/calculations/job';
 import { getCurrency } from '@/data/currencies';
 import type { NumberRange } from '@/types/estimate';
 
-export { MAX_WORKDAY_HOURS } from '@/calculations/job';
-
 /** The limits of a typed number, in the unit that the user types. */
 export interface NumberRule extends NumberRange {
   maxFractionDigits: number;

@@ -48,11 +48,6 @@ export function useParsedValues<Output>(form: ParseResultStore<Output>): Output 
   return useParseResult(form, ({ output }) => output);
 }
 
-/** Returns the dot path of the first invalid field, or undefined when the form is valid. */
-export function useFirstInvalidField(form: ParseResultStore<unknown>): string | undefined {
-  return useParseResult(form, ({ errors }) => Object.keys(errors)[0]);
-}
-
 /** Returns the form of the surrounding LiveFormProvider. */
 export function useParseResultStore(): ParseResultStore<unknown> {
   const form = use(ParseResultContext);

@@ -19,17 +19,14 @@ export const RAISE_FIELD_NAMES = {
 /** Explains the three rates of a raise, and where their starting values come from. */
 export function describeRateDefaults(profile: Profile, formatter: Formatter): string {
   const { name, inflation } = getPlace(profile.homePlaceId).country;
+  const assumedRate = formatter.formatPercent(ASSUMED_TAX_RATE);
   const sentences = [
-    'Tax on extra pay is usually higher than your overall rate.',
-    `${name} inflation was ${formatter.formatPercent(inflation.rate, 2)} in ${inflation.year}.`,
-  ];
-  if (getKnownTaxRate(profile) === null) {
-    const assumedRate = formatter.formatPercent(ASSUMED_TAX_RATE);
-    sentences.unshift(
+    `Inflation was ${formatter.formatPercent(inflation.rate, 2)} in ${inflation.year} (${name}).`,
+    getKnownTaxRate(profile) === null &&
       `Tax starts at an assumed ${assumedRate}, which cancels out of the percentages.`,
-    );
-  }
-  return sentences.join(' ');
+    'Tax on extra pay is usually higher than your overall tax rate.',
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function describeCorrectionPeriod(daysLeft: number): string {

@@ -39,7 +39,7 @@ export interface BreakdownLayout {
 function createConnector(source: BreakdownBar, target: BreakdownBar): BreakdownConnector | null {
   const tipX = target.x + target.width / 2;
   const tipY = Math.min(target.y, target.labelY) - CONNECTOR_GAP;
-  if (tipY - source.y < 3 * ARROWHEAD_SIZE) return null;
+  if (tipY - source.y < 2 * ARROWHEAD_SIZE) return null;
 
   const wingY = tipY - ARROWHEAD_SIZE;
   return {

@@ -14,7 +14,8 @@ import { type ColorName, colors, durations, spacing, typography } from '@/theme'
 import type { RaiseResult } from '@/types/raise';
 import { type BreakdownBar, layOutRaiseBreakdown } from '@/utils/raiseBreakdownLayout';
 
-const BARS_HEIGHT = 116;
+const BARS_HEIGHT = 136;
+const LABEL_GAP = 2;
 const BAR_RADIUS = 6;
 const INITIAL_WIDTH = 300;
 const FADED_ALPHA = 'A6';
@@ -72,7 +73,13 @@ const StepLabel = memo(function StepLabel({
       <AppText variant="small" weight="medium" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
-      <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={styles.caption}
+      >
         {caption}
       </AppText>
     </View>
@@ -85,7 +92,7 @@ export function RaiseBreakdownChart({ result }: { result: RaiseResult }): ReactE
   const { width, onLayout } = useLayoutWidth(INITIAL_WIDTH);
   const transitionDuration = useReducedMotion() ? 0 : durations.valueChange;
   const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('subheading'));
-  const labelHeight = typography.subheading.lineHeight * fontScale + spacing.extraSmall;
+  const labelHeight = typography.subheading.lineHeight * fontScale + LABEL_GAP;
   const height = BARS_HEIGHT + 2 * labelHeight;
 
   const steps = listBreakdownSteps(result);
@@ -142,6 +149,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center' },
   negativeColumn: { flexDirection: 'column-reverse' },
+  caption: { paddingHorizontal: spacing.extraSmall },
   connectors: { position: 'absolute' },
   bar: { flex: 1, overflow: 'hidden' },
   positiveBar: { borderTopLeftRadius: BAR_RADIUS, borderTopRightRadius: BAR_RADIUS },

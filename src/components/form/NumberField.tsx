@@ -14,8 +14,17 @@ import { HIDDEN_AMOUNT } from '@/utils/formatter';
 
 /** The decimal keypad has no minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-const MIN_FONT_SIZE = 11;
+/** Fits the longest valid amount in the narrowest field. Longer text scrolls. */
+const MIN_FONT_SIZE = 8;
+const CARET_WIDTH = 3;
 const TEXT_VARIANTS = { compact: 'button', regular: 'button', large: 'title' } as const;
+const LONG_SYMBOL_VARIANTS = {
+  compact: 'caption',
+  regular: 'caption',
+  large: 'subheading',
+} as const;
+
+export const lockedBoxStyle = { borderColor: colors.border, backgroundColor: colors.surface };
 
 export interface NumberFieldProps extends Omit<FieldProps, 'error'> {
   name: string;
@@ -26,11 +35,29 @@ export interface NumberFieldProps extends Omit<FieldProps, 'error'> {
   size?: keyof typeof TEXT_VARIANTS;
   isSigned?: boolean;
   isLocked?: boolean;
-  autoFocus?: boolean;
   /** Called for the user's edits only. */
   onEdit?: (text: string) => void;
   /** Receives the error instead of the field showing it, where the field is too narrow for it. */
   onErrorChange?: (error: string | undefined) => void;
+}
+
+function CurrencyPrefix({
+  currency,
+  size,
+  isLocked,
+}: Required<Pick<NumberFieldProps, 'currency' | 'size' | 'isLocked'>>): ReactElement {
+  const symbol = useFormatter().getCurrencySymbol(currency);
+  return (
+    <AppText
+      aria-hidden
+      variant={(symbol.length > 1 ? LONG_SYMBOL_VARIANTS : TEXT_VARIANTS)[size]}
+      weight="semibold"
+      color={isLocked ? 'textMuted' : 'accent'}
+      maxFontSizeMultiplier={1.4}
+    >
+      {symbol}
+    </AppText>
+  );
 }
 
 /** A numeric field of the surrounding LiveFormProvider. Its text shrinks to fit. */
@@ -46,7 +73,6 @@ export function NumberField({
   onErrorChange,
   ...fieldProps
 }: NumberFieldProps): ReactElement {
-  const formatter = useFormatter();
   const field = useNumberField(name, currency);
   const isHidden = useAreAmountsHidden() && currency !== undefined;
   // `secureTextEntry` would offer the amount to password managers, so the placeholder masks it.
@@ -55,7 +81,10 @@ export function NumberField({
   const variant = TEXT_VARIANTS[size];
   const { width, onLayout } = useLayoutWidth(Infinity);
   const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
-  const fittedFontSize = Math.max(MIN_FONT_SIZE, width / estimateTextWidth(field.text, 1));
+  const fittedFontSize = Math.max(
+    MIN_FONT_SIZE,
+    (width - CARET_WIDTH) / estimateTextWidth(field.text, 1),
+  );
   const fontSize = Math.min(typography[variant].fontSize * fontScale, fittedFontSize);
 
   // A message can quote the amount.
@@ -91,14 +120,7 @@ export function NumberField({
       onLayout={onLayout}
       prefix={
         currency !== undefined && (
-          <AppText
-            aria-hidden
-            variant={variant}
-            color={isLocked ? 'textMuted' : 'accent'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {formatter.getCurrencySymbol(currency)}
-          </AppText>
+          <CurrencyPrefix currency={currency} size={size} isLocked={isLocked} />
         )
       }
       suffix={
@@ -108,17 +130,16 @@ export function NumberField({
           </AppText>
         )
       }
-      boxStyle={[styles[size], isLocked && styles.lockedBox]}
+      boxStyle={[styles[size], isLocked && lockedBoxStyle]}
       style={[styles.input, isLocked && styles.lockedInput, { fontSize }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  compact: { gap: 2, paddingLeft: spacing.medium, paddingRight: spacing.small },
-  regular: {},
+  compact: { gap: 3, paddingLeft: spacing.medium, paddingRight: spacing.small },
+  regular: { gap: spacing.extraSmall, paddingHorizontal: spacing.medium },
   large: { minHeight: 68 },
-  lockedBox: { borderColor: colors.border, backgroundColor: colors.surface },
   input: { fontFamily: fonts.semibold, fontVariant: ['tabular-nums'] },
   lockedInput: { color: colors.textMuted },
 });

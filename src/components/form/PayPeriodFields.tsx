@@ -57,7 +57,7 @@ export function PaymentsField({
       <Stepper
         {...PAYMENTS_PER_YEAR_LIMITS}
         label={label}
-        caption="12, plus any extra months"
+        caption="With extra months"
         value={field.value}
         onChange={changeCount}
       />

@@ -42,7 +42,7 @@ export function HomeAssumptionFields({ home }: { home: Place }): ReactElement {
         name="priceFactor"
         minLabel="Prices, lowest"
         maxLabel="Prices, highest"
-        unit="×"
+        unit="× national"
         hint={`Prices in ${home.name}, where 1 is the national average.`}
       />
       <RangeField
@@ -50,7 +50,7 @@ export function HomeAssumptionFields({ home }: { home: Place }): ReactElement {
         minLabel="Typical pay, lowest"
         maxLabel="Typical pay, highest"
         currency={home.country.currency}
-        hint={`What a middle earner in ${home.name} makes in a year, before tax.`}
+        hint={`A middle earner’s pay there, a year before tax.`}
       />
       <NationalFiguresButton home={home} />
     </Section>

@@ -19,7 +19,7 @@ export function HouseholdFields({ currency }: { currency: string }): ReactElemen
         <NumberField
           name="otherAdultsNetIncome"
           label="Other adults’ take-home pay"
-          hint="After tax, added together. It counts only in the household figure."
+          hint="Added together. Only for the household figure."
           placeholder="Optional"
           currency={currency}
           unit={PAY_PERIOD_UNITS.year}

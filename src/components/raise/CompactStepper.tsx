@@ -5,9 +5,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { fieldStyles } from '@/components/Field';
+import { lockedBoxStyle } from '@/components/form/NumberField';
 import { IconButton } from '@/components/IconButton';
 import type { CountField } from '@/hooks/useJobFields';
-import { colors } from '@/theme';
 
 interface CompactStepperProps extends CountField {
   label: string;
@@ -42,7 +42,7 @@ export function CompactStepper({
   }
 
   return (
-    <View style={[fieldStyles.box, styles.box, isLocked && styles.lockedBox]}>
+    <View style={[fieldStyles.box, styles.box, isLocked && lockedBoxStyle]}>
       {renderButton(-1)}
       <AppText
         isFigure
@@ -59,5 +59,4 @@ export function CompactStepper({
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'space-between', gap: 0, paddingHorizontal: 0 },
-  lockedBox: { borderColor: colors.border, backgroundColor: colors.surface },
 });

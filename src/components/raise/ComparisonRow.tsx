@@ -28,7 +28,9 @@ export function ComparisonRow({ heading, children }: ComparisonRowProps): ReactE
 
   return (
     <View style={isStacked ? styles.stackedRow : styles.row}>
-      <View style={!isStacked && styles.heading}>{heading}</View>
+      {(heading || !isStacked) && (
+        <View style={isStacked ? styles.stackedHeading : styles.heading}>{heading}</View>
+      )}
       <View style={[styles.cells, !isStacked && styles.inlineCells]}>
         {Children.map(children, (cell) => (
           <View style={styles.cell}>{cell}</View>
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   stackedRow: { gap: spacing.extraSmall },
   heading: { flex: 1 },
+  stackedHeading: { marginTop: spacing.extraSmall },
   cells: { flexDirection: 'row', gap: spacing.small },
   inlineCells: { flex: 2.6 },
   cell: { flex: 1 },

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FittedText } from '@/components/FittedText';
+import { Footnote } from '@/components/Footnote';
 import { getCurrency } from '@/data/currencies';
 import { useAnnualTotal } from '@/hooks/useJobFields';
 import { GROSS_PAY_HINT } from '@/text/pay';
@@ -52,6 +53,7 @@ export function JobComparisonFields({
 
   return (
     <ComparisonContext value={layout}>
+      <Footnote align="left">Pay before tax. {GROSS_PAY_HINT}</Footnote>
       <View style={styles.table}>
         <ComparisonRow>
           <AppText aria-hidden variant="overline" color="textMuted">
@@ -68,9 +70,6 @@ export function JobComparisonFields({
           currency={currency}
         />
         <AnnualTotals currency={currency} />
-        <AppText variant="caption" color="textMuted">
-          Before tax. {GROSS_PAY_HINT}
-        </AppText>
         <RaisePresets currency={currency} />
         <TimeRow
           path="weeklyHours"

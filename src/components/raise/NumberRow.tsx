@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/Field';
 import { NumberField } from '@/components/form/NumberField';
@@ -51,13 +52,16 @@ export function NumberRow({
           name={`newJob.${path}`}
           label={`${label} with raise`}
           currency={currency}
+          placeholder={currency && 'New pay'}
           onEdit={onEditNew}
           onErrorChange={setNewError}
         />
       </ComparisonRow>
       {error !== undefined && (
         <ComparisonRow>
-          <FieldError message={error} />
+          <View style={currentError === undefined && styles.newJobError}>
+            <FieldError message={error} />
+          </View>
         </ComparisonRow>
       )}
     </>
@@ -92,3 +96,7 @@ export function TimeRow({ path, label, caption, accessibilityLabel }: TimeRowPro
     />
   );
 }
+
+const styles = StyleSheet.create({
+  newJobError: { alignSelf: 'flex-end', minWidth: '48%', maxWidth: '100%' },
+});

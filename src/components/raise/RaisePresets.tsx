@@ -45,6 +45,7 @@ export function RaisePresets({ currency }: { currency: string }): ReactElement {
             label={formatter.formatPercentChange(raise)}
             isSelected={raise === selectedRaise}
             onPress={() => applyRaise(raise)}
+            style={styles.chip}
           />
         ))}
       </View>
@@ -54,4 +55,5 @@ export function RaisePresets({ currency }: { currency: string }): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  chip: { flexGrow: 1 },
 });

@@ -12,7 +12,6 @@ import { colors, radii, spacing } from '@/theme';
 import type { RaiseTerms } from '@/types/decision';
 import type { RaiseValues } from '@/types/formValues';
 
-
 import { RaiseResultCards } from './RaiseResultCards';
 
 interface RaiseResultSectionProps {

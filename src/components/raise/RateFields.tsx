@@ -1,16 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Field } from '@/components/Field';
 import { NumberField, type NumberFieldProps } from '@/components/form/NumberField';
 import { TakeHomeButton } from '@/components/form/TakeHomeButton';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfile } from '@/store/profileStore';
 import { describeRateDefaults } from '@/text/raiseFormText';
 import { spacing } from '@/theme';
 import type { RaiseValues } from '@/types/formValues';
+
+// The narrowest widths that fit each field's label and text. Fields that do not fit wrap.
+const COLUMN_WIDTH = 86;
+const WIDE_COLUMN_WIDTH = 130;
 
 /** While blank, it takes the overall tax rate, which its placeholder shows. */
 function MarginalTaxRateField(fieldProps: Pick<NumberFieldProps, 'onErrorChange'>): ReactElement {
@@ -29,7 +32,8 @@ function MarginalTaxRateField(fieldProps: Pick<NumberFieldProps, 'onErrorChange'
 
 export function RateFields({ currency }: { currency: string }): ReactElement {
   const hint = describeRateDefaults(useProfile(), useFormatter());
-  const isRow = !useIsLargeText();
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = [styles.column, { flexBasis: COLUMN_WIDTH * fontScale }];
   const [taxError, setTaxError] = useState<string>();
   const [marginalTaxError, setMarginalTaxError] = useState<string>();
   const [inflationError, setInflationError] = useState<string>();
@@ -40,22 +44,10 @@ export function RateFields({ currency }: { currency: string }): ReactElement {
         isLabelHidden
         label="Rates"
         hint={hint}
-        error={taxError ?? marginalTaxError ?? inflationError}
+        error={inflationError ?? taxError ?? marginalTaxError}
       >
-        <View style={[styles.fields, isRow && styles.row]}>
-          <View style={isRow && styles.column}>
-            <NumberField
-              name="taxRate"
-              label="Tax rate"
-              size="compact"
-              unit="%"
-              onErrorChange={setTaxError}
-            />
-          </View>
-          <View style={isRow && styles.wideColumn}>
-            <MarginalTaxRateField onErrorChange={setMarginalTaxError} />
-          </View>
-          <View style={isRow && styles.column}>
+        <View style={styles.fields}>
+          <View style={columnStyle}>
             <NumberField
               isSigned
               name="inflation"
@@ -65,6 +57,18 @@ export function RateFields({ currency }: { currency: string }): ReactElement {
               onErrorChange={setInflationError}
             />
           </View>
+          <View style={columnStyle}>
+            <NumberField
+              name="taxRate"
+              label="Tax rate"
+              size="compact"
+              unit="%"
+              onErrorChange={setTaxError}
+            />
+          </View>
+          <View style={[columnStyle, { flexBasis: WIDE_COLUMN_WIDTH * fontScale }]}>
+            <MarginalTaxRateField onErrorChange={setMarginalTaxError} />
+          </View>
         </View>
       </Field>
       <TakeHomeButton jobName="currentJob" currency={currency} />
@@ -73,8 +77,6 @@ export function RateFields({ currency }: { currency: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.small },
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
-  column: { flex: 1 },
-  wideColumn: { flex: 1.3 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.small },
+  column: { flexGrow: 1, flexShrink: 1 },
 });
