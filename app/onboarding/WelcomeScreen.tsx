@@ -18,7 +18,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     >
       <View style={styles.heading}>
         <AppText role="heading" variant="title" align="center" style={styles.title}>
-          See what an hour{'\n'}of your life earns
+          See what an hour of&nbsp;your&nbsp;life earns
         </AppText>
         <AppText color="textSecondary" align="center">
           A private look at your income, with your place, hours, commute and household counted in.

@@ -3,15 +3,10 @@ import { type Page, test } from '@playwright/test';
 import { durations } from '@/theme';
 
 import { buildIncome, buildPay, buildProfile } from '../../test/support/factories';
+import { MANCHESTER_PROFILE } from '../../test/support/sampleProfiles';
 import type { StoredData } from '../../test/support/storedData';
 import { getButton, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-
-const MANCHESTER_PROFILE = buildProfile({
-  homePlaceId: 'manchester',
-  currency: 'GBP',
-  income: buildIncome({ pay: buildPay(38_000) }),
-});
 
 const JAKARTA_PROFILE = buildProfile({
   homePlaceId: 'jakarta',

@@ -13,7 +13,7 @@ const BAND_STEP_POINTS = 5;
 const LIFE_HOUR_STEPS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
 /** Returns 1.4ⁿ to 1.4ⁿ⁺¹, for the integer n at which that range contains `grossIncome`. */
-export function getIncomeBucket(grossIncome: number): NumberRange {
+function getIncomeBucket(grossIncome: number): NumberRange {
   const exponent = Math.floor(Math.log(grossIncome) / Math.log(INCOME_BUCKET_RATIO));
   return { min: INCOME_BUCKET_RATIO ** exponent, max: INCOME_BUCKET_RATIO ** (exponent + 1) };
 }

@@ -2,8 +2,16 @@ import { getBounds, isRange } from '@/calculations/estimate';
 import type { Estimate } from '@/types/estimate';
 import type { IncomeOverview } from '@/types/incomeOverview';
 import type { Formatter } from '@/utils/formatter';
+import { roundEstimate } from '@/utils/rounding';
 
 const SMALLEST_MULTIPLE = 0.1;
+const PAY_SIGNIFICANT_DIGITS = 3;
+
+/** Drops the digits that a modelled amount cannot support. A range rounds outward. */
+export function roundModelledPay(pay: Estimate): Estimate {
+  const digitCount = getBounds(pay).min.toFixed(0).length;
+  return roundEstimate(pay, PAY_SIGNIFICANT_DIGITS - digitCount);
+}
 
 export function formatMedianMultiple(multiple: Estimate, { formatNumber }: Formatter): string {
   const { min, max } = getBounds(multiple);

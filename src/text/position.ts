@@ -1,4 +1,5 @@
 import { getBounds, isRange } from '@/calculations/estimate';
+import { getPositionBounds, RANGE_TAIL_PERCENT } from '@/calculations/positionPrecision';
 import type { Estimate, NumberRange } from '@/types/estimate';
 import type { Place } from '@/types/place';
 import type { Formatter } from '@/utils/formatter';
@@ -6,8 +7,6 @@ import { roundEstimate } from '@/utils/rounding';
 
 const MEDIAN_PERCENTILE = 50;
 const SMALLEST_TOP_PERCENT = 0.1;
-/** A range says nothing finer than this about either end of the distribution. */
-const RANGE_TAIL_PERCENT = 10;
 
 /** A position in parts, so that a card can enlarge the figure: "Above", "37", "in 100". */
 export interface PositionWording {
@@ -37,9 +36,9 @@ function describeSinglePosition(percentile: number, { formatNumber }: Formatter)
 }
 
 function describePositionRange(range: NumberRange, { formatNumber }: Formatter): PositionWording {
-  const rounded = getBounds(roundEstimate(range, 0));
-  const min = Math.min(Math.max(rounded.min, 1), 100 - RANGE_TAIL_PERCENT);
-  const max = Math.max(Math.min(rounded.max, 99), RANGE_TAIL_PERCENT);
+  const rounded = getBounds(roundEstimate(getPositionBounds(range), 0));
+  const min = Math.max(rounded.min, 1);
+  const max = Math.min(rounded.max, 99);
   if (min >= MEDIAN_PERCENTILE && max > 100 - RANGE_TAIL_PERCENT) {
     const figure = `${formatNumber(100 - min)}%`;
     return { prefix: 'Within the top', figure, rank: `over ${formatNumber(min)}` };

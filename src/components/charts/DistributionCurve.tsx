@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { getBounds, isRange } from '@/calculations/estimate';
+import { isRange } from '@/calculations/estimate';
+import { getPositionBounds } from '@/calculations/positionPrecision';
 import { AppText } from '@/components/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
@@ -25,7 +26,7 @@ const CURVE_HEIGHT = 112;
 const MARGIN = 10;
 const MEDIAN_LABEL_WIDTH = 60;
 /** With the median further left than this, its label would touch "Lower". */
-const MIN_MEDIAN_X_FOR_LOWER_LABEL = 62;
+const MIN_MEDIAN_X_FOR_LOWER_LABEL = 58;
 
 function CurveMarker({ point: { x, y } }: { point: CurvePoint }): ReactElement {
   return (
@@ -70,8 +71,8 @@ export function DistributionCurve({
     [incomeSpread, plotWidth],
   );
   const median = findCurvePoint(points, 50);
-  const start = findCurvePoint(points, getBounds(percentile).min);
-  const end = findCurvePoint(points, getBounds(percentile).max);
+  const start = findCurvePoint(points, getPositionBounds(percentile).min);
+  const end = findCurvePoint(points, getPositionBounds(percentile).max);
   const middle = points.find(({ x }) => x >= (start.x + end.x) / 2) ?? end;
   const pillLeft = Math.max(0, Math.min(MARGIN + middle.x - pillWidth / 2, width - pillWidth));
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { getBounds } from '@/calculations/estimate';
+import { getPositionBounds } from '@/calculations/positionPrecision';
 import { buildTicksPath, listAngles } from '@/components/artwork/dialGeometry';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatPosition } from '@/text/position';
@@ -27,8 +27,8 @@ function getColumnIndex(percentile: number): number {
 /** A dot histogram in a lens. The columns that hold `percentile` are gold. */
 export function IncomeLensChart({ percentile }: { percentile: Estimate }): ReactElement {
   const position = formatPosition(percentile, useFormatter());
-  const startIndex = getColumnIndex(getBounds(percentile).min);
-  const endIndex = getColumnIndex(getBounds(percentile).max);
+  const startIndex = getColumnIndex(getPositionBounds(percentile).min);
+  const endIndex = getColumnIndex(getPositionBounds(percentile).max);
 
   return (
     <View accessible role="img" aria-label={`Modelled earners as dots. You: ${position}.`}>

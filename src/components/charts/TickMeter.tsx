@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { getBounds } from '@/calculations/estimate';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { type ColorName, colors } from '@/theme';
-import type { Estimate } from '@/types/estimate';
+import type { NumberRange } from '@/types/estimate';
 
-const TICK_COUNT = 26;
-const TICK_PITCH = 5;
+const INITIAL_WIDTH = 138;
+const TICK_PITCH = 5.5;
 const HEIGHT = 20;
 const SHORT_TICK_TOP = 10;
 const TALL_TICK_TOP = 2;
@@ -21,34 +21,27 @@ function buildMeterPath(startIndex: number, endIndex: number, top: number): stri
 }
 
 interface TickMeterProps {
-  value: Estimate;
-  /** The value of the last tick; the first is 0. A larger `value` marks the last tick. */
+  /** Equal ends mark a single value. */
+  bounds: NumberRange;
+  /** The value of the last tick, at least `bounds.max`. The first tick is 0. */
   max: number;
   color: ColorName;
-  label: string;
 }
 
-/** A row of ticks. The tall ones mark a single value or cover a range. */
-export function TickMeter({ value, max, color, label }: TickMeterProps): ReactElement {
-  function getTickIndex(bound: number): number {
-    return Math.round(Math.min(bound / max, 1) * (TICK_COUNT - 1));
-  }
-
-  const startIndex = getTickIndex(getBounds(value).min);
-  const endIndex = getTickIndex(getBounds(value).max) + 1;
+/** A row of ticks, of which the tall ones cover `bounds`. Its parent's label states the values. */
+export function TickMeter({ bounds, max, color }: TickMeterProps): ReactElement {
+  const { width, onLayout } = useLayoutWidth(INITIAL_WIDTH);
+  const tickCount = Math.floor(width / TICK_PITCH);
+  const startIndex = Math.round((bounds.min / max) * (tickCount - 1));
+  const endIndex = Math.round((bounds.max / max) * (tickCount - 1)) + 1;
 
   return (
-    <View accessible role="img" aria-label={label}>
-      <Svg
-        width="100%"
-        height={HEIGHT}
-        viewBox={`0 0 ${TICK_COUNT * TICK_PITCH} ${HEIGHT}`}
-        preserveAspectRatio="none"
-      >
+    <View aria-hidden onLayout={onLayout}>
+      <Svg width="100%" height={HEIGHT}>
         <G stroke={colors[color]} strokeWidth={2.2} strokeLinecap="round">
-          <Path d={buildMeterPath(0, TICK_COUNT, SHORT_TICK_TOP)} stroke={colors.borderButton} />
+          <Path d={buildMeterPath(0, tickCount, SHORT_TICK_TOP)} stroke={colors.borderButton} />
           <Path d={buildMeterPath(0, endIndex, SHORT_TICK_TOP)} strokeOpacity={0.45} />
-          <Path d={buildMeterPath(startIndex, endIndex, TALL_TICK_TOP)} strokeWidth={2.6} />
+          <Path d={buildMeterPath(startIndex, endIndex, TALL_TICK_TOP)} strokeWidth={2.8} />
         </G>
       </Svg>
     </View>

@@ -7,10 +7,12 @@ import { PlacePicker } from '@/components/place/PlacePicker';
 import { getPlace } from '@/data/places';
 import type { HomeSetup, Household } from '@/types/profile';
 
+import { CurrencyButton } from './CurrencyButton';
 import { HomePlaceCard } from './HomePlaceCard';
 import { HouseholdSteppers } from './HouseholdSteppers';
 
 const HOME_PLACE_LABEL = 'Home place';
+const CURRENCY_LABEL = 'Currency';
 
 interface HomeFieldsProps {
   values: HomeSelection & Household;
@@ -43,9 +45,12 @@ export function HomeFields({
         )}
       />
       <CurrencyPicker
-        label="Currency"
+        label={CURRENCY_LABEL}
         value={values.currency}
         onChange={(currency) => onChange({ currency })}
+        renderTrigger={(openPicker) => (
+          <CurrencyButton label={CURRENCY_LABEL} code={values.currency} onPress={openPicker} />
+        )}
       />
       {children}
       <Field label="Household">

@@ -18,7 +18,7 @@ export function DayLegend({ workday }: { workday: WorkdayDurations }): ReactElem
   return (
     <DividedColumns>
       {ENTRIES.map(({ part, label, color }) => (
-        <View key={part} accessible>
+        <View key={part} accessible style={styles.entry}>
           <View style={styles.label}>
             <LegendDot color={color} />
             <AppText variant="small" color="textSecondary">
@@ -35,11 +35,12 @@ export function DayLegend({ workday }: { workday: WorkdayDurations }): ReactElem
 }
 
 const styles = StyleSheet.create({
+  entry: { paddingHorizontal: spacing.extraSmall },
   label: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.small,
+    gap: 6,
     marginBottom: 2,
   },
 });

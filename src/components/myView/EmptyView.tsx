@@ -17,7 +17,7 @@ import { spacing } from '@/theme';
 
 /** The height of the header, water, card, footnote and tab bar, at the default text size. */
 const RESERVED_HEIGHT = 478;
-const MIN_SKY_HEIGHT = 170;
+const MIN_SKY_HEIGHT = 160;
 const WATER_HEIGHT = 46;
 const MIN_FREE_HEIGHT_WITH_CALLOUT = 120;
 

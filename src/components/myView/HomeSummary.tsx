@@ -1,32 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ConfidenceBadge } from '@/components/ConfidenceBadge';
 import { SplitRow } from '@/components/SplitRow';
 import type { HomeModel } from '@/types/incomeOverview';
 
-export function HomeSummary({
-  home: { place, dataYear, confidence },
-}: {
-  home: HomeModel;
-}): ReactElement {
+export function HomeSummary({ home }: { home: HomeModel }): ReactElement {
   return (
-    <SplitRow>
-      <View style={styles.place}>
+    <View>
+      <SplitRow>
         <AppText role="heading" variant="subheading">
-          {place.name}
+          {home.place.name}
         </AppText>
-        <AppText variant="caption" color="textMuted">
-          Data year {dataYear}
-          {place.profile === null && ' · no verified data'}
-        </AppText>
-      </View>
-      <ConfidenceBadge confidence={confidence} />
-    </SplitRow>
+        <ConfidenceBadge confidence={home.confidence} />
+      </SplitRow>
+      <AppText variant="caption" color="textMuted">
+        Data year {home.dataYear}
+        {home.place.profile === null && ' · no verified data'}
+      </AppText>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  place: { flexShrink: 1 },
-});

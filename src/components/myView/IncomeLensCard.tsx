@@ -12,7 +12,7 @@ import { Icon } from '@/components/Icon';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { describeMedianMultiple, getLensHeadline } from '@/text/incomeLens';
+import { describeMedianMultiple, getLensHeadline, roundModelledPay } from '@/text/incomeLens';
 import { sizes, spacing } from '@/theme';
 import type { IncomeOverview } from '@/types/incomeOverview';
 
@@ -64,7 +64,10 @@ export function IncomeLensCard({ overview, onExplain }: IncomeLensCardProps): Re
       <CardInset>
         <PayRow
           label={isUnverified ? 'Middle half is within' : 'Middle half earns'}
-          pay={formatter.formatWholeMoney(middleHalf, home.place.country.currency)}
+          pay={formatter.formatWholeMoney(
+            roundModelledPay(middleHalf),
+            home.place.country.currency,
+          )}
         />
       </CardInset>
       <CardInset style={styles.otherPlaces}>
@@ -75,7 +78,7 @@ export function IncomeLensCard({ overview, onExplain }: IncomeLensCardProps): Re
           <PayRow
             key={place.id}
             label={place.name}
-            pay={formatter.formatWholeMoney(income, place.country.currency)}
+            pay={formatter.formatWholeMoney(roundModelledPay(income), place.country.currency)}
           />
         ))}
       </CardInset>
@@ -85,7 +88,8 @@ export function IncomeLensCard({ overview, onExplain }: IncomeLensCardProps): Re
         style={styles.footer}
       >
         <AppText variant="caption" color="textMuted" style={styles.footerText}>
-          A statistical profile, never a real person.{isUnverified && ' No verified data.'}
+          A statistical profile, never a real person.
+          {isUnverified && '\nNo verified data for your home.'}
         </AppText>
         <Icon icon={Info} color="model" size={18} />
       </FormulaButton>

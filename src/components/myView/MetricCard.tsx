@@ -9,13 +9,15 @@ import { FittedText } from '@/components/FittedText';
 import { FormulaButton } from '@/components/formula/FormulaButton';
 import { Icon } from '@/components/Icon';
 import { spacing, type Tone, tones } from '@/theme';
-import type { Estimate } from '@/types/estimate';
+import type { NumberRange } from '@/types/estimate';
 
-/** A longer prefix and figure do not fit on one line, so the prefix goes above the figure. */
-const MAX_INLINE_CHARACTER_COUNT = 10;
 /** A longer prefix and figure need the icon's space, as does any figure on a narrower window. */
 const MAX_CHARACTER_COUNT_WITH_ICON = 7;
 const MIN_WINDOW_WIDTH_WITH_ICON = 375;
+
+function breakBeforeLastWord(text: string): string {
+  return text.replace(/ (\S+)$/, '\n$1');
+}
 
 interface MetricCardProps {
   title: string;
@@ -24,7 +26,7 @@ interface MetricCardProps {
   prefix?: string;
   figure: string;
   caption: string;
-  meterValue: Estimate;
+  meterBounds: NumberRange;
   meterMax: number;
   onPress: () => void;
 }
@@ -36,14 +38,14 @@ export function MetricCard({
   prefix = '',
   figure,
   caption,
-  meterValue,
+  meterBounds,
   meterMax,
   onPress,
 }: MetricCardProps): ReactElement {
   const { foreground } = tones[tone];
   const label = `${title}: ${[prefix, figure, caption].join(' ').trim()}`;
   const characterCount = prefix.length + figure.length;
-  const isInline = characterCount <= MAX_INLINE_CHARACTER_COUNT;
+  const isPrefixWrapped = prefix.includes(' ');
   const hasIcon =
     useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_ICON &&
     characterCount <= MAX_CHARACTER_COUNT_WITH_ICON;
@@ -54,24 +56,25 @@ export function MetricCard({
         <AppText variant="small" weight="medium" color={foreground}>
           {title}
         </AppText>
-        <View style={isInline && styles.figureRow}>
+        <View style={styles.figureRow}>
           {prefix !== '' && (
             <AppText
+              variant={isPrefixWrapped ? 'caption' : 'body'}
               weight="semibold"
               color="textSecondary"
               maxFontSizeMultiplier={1.4}
-              style={styles.prefix}
+              style={!isPrefixWrapped && styles.baseline}
             >
-              {prefix}
+              {breakBeforeLastWord(prefix)}
             </AppText>
           )}
-          <FittedText variant="title" style={isInline && styles.figure}>
+          <FittedText variant="title" style={[styles.figure, styles.baseline]}>
             {figure}
           </FittedText>
           {hasIcon && <Icon icon={icon} color={foreground} size={18} />}
         </View>
-        <View aria-hidden style={styles.meter}>
-          <TickMeter value={meterValue} max={meterMax} color={foreground} label={label} />
+        <View style={styles.meter}>
+          <TickMeter bounds={meterBounds} max={meterMax} color={foreground} />
         </View>
         <AppText variant="caption" color="textSecondary">
           {caption}
@@ -85,8 +88,8 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1 },
   card: { flexGrow: 1, gap: 2, padding: spacing.cardGap },
   figureRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  // The padding puts the prefix on the figure's baseline.
-  prefix: { paddingTop: spacing.small },
+  baseline: { alignSelf: 'baseline' },
+
   figure: { flex: 1 },
   meter: { marginBottom: spacing.extraSmall },
 });

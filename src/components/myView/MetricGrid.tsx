@@ -5,6 +5,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { getBounds } from '@/calculations/estimate';
+import { getPositionBounds } from '@/calculations/positionPrecision';
 import { Columns } from '@/components/Columns';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
@@ -44,7 +45,7 @@ function PositionCard({ percentile, scope, ...cardProps }: PositionCardProps): R
       prefix={prefix}
       figure={figure}
       caption={`${suffix} modelled earners ${scope}`}
-      meterValue={percentile}
+      meterBounds={getPositionBounds(percentile)}
       meterMax={100}
     />
   );
@@ -89,8 +90,8 @@ export function MetricGrid({ overview, householdSize, onExplain }: MetricGridPro
           tone="positive"
           icon={ShoppingBasket}
           figure={formatter.formatNumber(buyingPower)}
-          caption="where the median US earner has 100"
-          meterValue={buyingPower}
+          caption="where US median pay scores 100"
+          meterBounds={getBounds(buyingPower)}
           meterMax={indexMeterMax}
           onPress={() => onExplain(buildBuyingPowerFormula(overview, formatter))}
         />
@@ -100,8 +101,8 @@ export function MetricGrid({ overview, householdSize, onExplain }: MetricGridPro
             tone="positive"
             icon={House}
             figure={formatter.formatNumber(household.buyingPower)}
-            caption={`adjusted for ${describeHousehold(householdSize)}`}
-            meterValue={household.buyingPower}
+            caption={`Buying Power for ${describeHousehold(householdSize)}`}
+            meterBounds={getBounds(household.buyingPower)}
             meterMax={indexMeterMax}
             onPress={() => onExplain(buildHouseholdFormula(overview, household, formatter))}
           />

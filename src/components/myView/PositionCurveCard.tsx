@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isRange } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
@@ -10,7 +11,7 @@ import { describeLocalScope } from '@/text/position';
 import type { IncomeOverview } from '@/types/incomeOverview';
 
 /** The global model sums one curve for each country; the chart sketches it as a single curve. */
-const GLOBAL_SKETCH_SPREAD = 0.85;
+const GLOBAL_SKETCH_SPREAD = 0.8;
 
 const CURVE_OPTIONS = [
   { value: 'global', label: 'Global' },
@@ -32,7 +33,7 @@ export function PositionCurveCard({ overview }: { overview: IncomeOverview }): R
   return (
     <Card>
       <SplitRow>
-        <AppText role="heading" variant="subheading">
+        <AppText role="heading" variant="subheading" style={styles.title}>
           Where you stand
         </AppText>
         <SegmentedControl
@@ -40,6 +41,7 @@ export function PositionCurveCard({ overview }: { overview: IncomeOverview }): R
           options={CURVE_OPTIONS}
           value={curveName}
           onChange={setCurveName}
+          style={styles.control}
         />
       </SplitRow>
       <DistributionCurve {...curve} />
@@ -52,3 +54,9 @@ export function PositionCurveCard({ overview }: { overview: IncomeOverview }): R
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Beside the title the control keeps its size; on a line of its own it fills the width.
+  title: { flexGrow: 100 },
+  control: { flexGrow: 1 },
+});

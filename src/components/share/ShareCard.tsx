@@ -26,8 +26,8 @@ export function ShareCard({
   return (
     <View style={styles.frame}>
       <View ref={imageRef} collapsable={false} style={styles.image}>
-        <HeroScene lighting="dusk" skyHeight={244} waterHeight={42}>
-          <EmblemDial isLit scale={0.6} />
+        <HeroScene lighting="dusk" skyHeight={226} waterHeight={34}>
+          <EmblemDial isLit scale={0.57} />
         </HeroScene>
         <View style={styles.wordmark}>
           <Wordmark fontSize={19} />
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   image: { backgroundColor: colors.background },
-  wordmark: { position: 'absolute', top: spacing.screenPadding, alignSelf: 'center' },
+  wordmark: { position: 'absolute', top: spacing.cardPadding, alignSelf: 'center' },
   text: { gap: spacing.medium, padding: spacing.cardPadding, paddingTop: 0 },
   metrics: {
     paddingHorizontal: spacing.cardGap,
