@@ -19,7 +19,7 @@ export type RootStackParamList = {
   HomeSetup: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Income: undefined;
+  Income: { showsAssumptionsFirst: boolean } | undefined;
   Share: ShareSubject;
   PlaceDetail: { placeId: string };
 
