@@ -10,7 +10,7 @@ from wagedial.burst_limits import BurstLimits
 from wagedial.settings import DatabaseUrl, Settings
 
 # End-to-end tests and benchmarks send every account's requests from one address.
-DEV_BURST_LIMITS = BurstLimits(per_address="1000000/minute", per_account="1000000/minute")
+DEV_BURST_LIMITS = BurstLimits(per_address=1_000_000, per_account=1_000_000)
 
 
 class DevSettings(Settings):

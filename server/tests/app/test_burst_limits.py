@@ -1,3 +1,5 @@
+import time
+
 import pytest
 
 from tests.support.members import build_sign_in_body, get_error, sign_in
@@ -6,7 +8,7 @@ from wagedial.burst_limits import BurstLimits
 
 @pytest.fixture
 async def limited_client(start_server):
-    return await start_server(burst_limits=BurstLimits(per_address="2/hour", per_account="2/hour"))
+    return await start_server(burst_limits=BurstLimits(per_address=2, per_account=2))
 
 
 @pytest.mark.parametrize(
@@ -38,3 +40,13 @@ async def test_account_limit_does_not_affect_another_account(limited_client):
         await limited_member.get("/account")
 
     assert (await other_member.get("/account")).status_code == 200
+
+
+async def test_account_limit_resets_after_a_minute(limited_client, monkeypatch):
+    member = await sign_in(limited_client)
+    for _ in range(3):
+        await member.get("/account")
+
+    monkeypatch.setattr("wagedial.burst_limits.monotonic", lambda: time.monotonic() + 60)
+
+    assert (await member.get("/account")).status_code == 200

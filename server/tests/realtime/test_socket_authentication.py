@@ -81,7 +81,7 @@ async def test_sign_out_on_another_worker_stops_the_socket_in_both_directions(
 async def test_handshakes_events_and_http_requests_share_the_burst_limit(
     pair, start_server, connect_socket
 ):
-    pair.first.client = await start_server(burst_limits=BurstLimits(per_account="3/hour"))
+    pair.first.client = await start_server(burst_limits=BurstLimits(per_account=3))
     socket = await connect_socket(pair.first)
     await pair.first.get("/account")
 

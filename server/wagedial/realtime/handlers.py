@@ -51,8 +51,12 @@ async def _accept_connection(context: AppContext, socket_id: str, auth: object) 
 async def _send_socket_message(
     context: AppContext, socket_id: str, arguments: tuple[object, ...]
 ) -> MessageResponse:
+    try:
+        socket_session = await context.socket_server.get_session(socket_id)
+    except KeyError as error:
+        # The socket disconnected before this handler started.
+        raise UnauthorizedError from error
     # The token may have expired or been revoked since the handshake.
-    socket_session = await context.socket_server.get_session(socket_id)
     caller = await authenticate_caller(context, socket_session["session_token"])
     try:
         (request,) = MESSAGE_ARGUMENTS.validate_python(arguments)
