@@ -34,9 +34,12 @@ export function findLayoutFaults(page: Page): Promise<string[]> {
       }
     }
 
-    for (const { offsetWidth, offsetHeight, ariaLabel } of findVisibleElements(CONTROLS)) {
+    for (const control of findVisibleElements(CONTROLS)) {
+      // The whole box around a text input takes the press.
+      const { offsetWidth, offsetHeight } =
+        control instanceof HTMLInputElement ? control.parentElement! : control;
       if (Math.min(offsetWidth, offsetHeight) < MIN_TOUCH_TARGET) {
-        faults.push(`touch target of ${offsetWidth} × ${offsetHeight}: ${ariaLabel}`);
+        faults.push(`touch target of ${offsetWidth} × ${offsetHeight}: ${control.ariaLabel}`);
       }
     }
     return faults;

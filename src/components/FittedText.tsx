@@ -31,7 +31,7 @@ export const FittedText = memo(function FittedText({
 }: FittedTextProps): ReactElement {
   const { width, onLayout } = useLayoutWidth(Infinity);
   const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
-  const { fontSize, lineHeight } = typography[variant];
+  const { fontSize, lineHeight, letterSpacing } = { letterSpacing: 0, ...typography[variant] };
   const fittedFontSize = Math.min(fontSize * fontScale, width / estimateTextWidth(children, 1));
 
   return (
@@ -42,7 +42,11 @@ export const FittedText = memo(function FittedText({
         variant={variant}
         numberOfLines={1}
         allowFontScaling={false}
-        style={{ fontSize: fittedFontSize, lineHeight: lineHeight * fontScale }}
+        style={{
+          fontSize: fittedFontSize,
+          lineHeight: lineHeight * fontScale,
+          letterSpacing: (letterSpacing * fittedFontSize) / fontSize,
+        }}
       >
         {children}
       </AppText>
