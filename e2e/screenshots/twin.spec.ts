@@ -41,7 +41,9 @@ test('loading, unreachable and suspended', async ({ page, member }) => {
   await captureWithText(page, 'One moment', 'twin-loading');
   await captureWithText(page, 'Still works offline', 'twin-unreachable');
 
-  await page.route(HUB_URL, (route) => route.fulfill({ json: buildOptedOutHub({ suspended: true }) }));
+  await page.route(HUB_URL, (route) =>
+    route.fulfill({ json: buildOptedOutHub({ suspended: true }) }),
+  );
   await page.reload();
   await openTab(page, 'Twin');
   await captureWithText(page, 'This account cannot take part', 'twin-suspended');
@@ -95,7 +97,7 @@ test('active match and thread', async ({ page, member, twin }) => {
   await member.apiClient.sendMessage('raise.outcome');
   await twin.apiClient.sendMessage('raise.asked.often');
   await twin.apiClient.sendMessage('raise.evidence');
-  await captureWithText(page, '1 question is waiting for you', 'twin-active');
+  await captureWithText(page, '1 question to answer', 'twin-active');
 
   await getButton(page, 'Open thread').click();
   await captureWithText(page, 'Twin replied', 'twin-thread');
@@ -105,7 +107,7 @@ test('active match and thread', async ({ page, member, twin }) => {
   await captureScreen(page, 'twin-thread-question');
 
   await getButton(page, 'Hide choices').click();
-  await getButton(page, '1 question is waiting for you').click();
+  await getButton(page, '1 question to answer').click();
   await captureScreen(page, 'twin-thread-reply');
 
   await getButton(page, 'Hide choices').click();

@@ -12,9 +12,9 @@ import { createMemoryTokenStorage } from '../../dev/memoryTokenStorage';
 import type { StoredData } from '../../test/support/storedData';
 
 /** Creates an account that a test can drive through the API, and sign in to with `subject`. */
-async function createApiMember() {
+async function createApiMember(apiUrl: string) {
   const subject = randomUUID();
-  const { apiClient, sessionStore } = createServerServices(API_URL, createMemoryTokenStorage());
+  const { apiClient, sessionStore } = createServerServices(apiUrl, createMemoryTokenStorage());
   const session = await apiClient.createSession({
     provider: 'apple',
     identityToken: `test-login:${subject}`,
@@ -25,8 +25,11 @@ async function createApiMember() {
 
 export type ApiMember = Awaited<ReturnType<typeof createApiMember>>;
 
-async function provideMember({}, runTest: (member: ApiMember) => Promise<void>) {
-  const member = await createApiMember();
+async function provideMember(
+  { apiUrl }: { apiUrl: string },
+  runTest: (member: ApiMember) => Promise<void>,
+) {
+  const member = await createApiMember(apiUrl);
   await runTest(member);
   await member.apiClient.optOut().catch((error: unknown) => {
     // A test may have deleted the account.
@@ -38,7 +41,13 @@ async function provideMember({}, runTest: (member: ApiMember) => Promise<void>) 
  * Adds two accounts that withdraw after the test, and a second phone. All spec files share one
  * matching pool, so each file that opts in must stay three income bands away from the others.
  */
-export const test = baseTest.extend<{ member: ApiMember; twin: ApiMember; twinPage: Page }>({
+export const test = baseTest.extend<{
+  apiUrl: string;
+  member: ApiMember;
+  twin: ApiMember;
+  twinPage: Page;
+}>({
+  apiUrl: API_URL,
   member: provideMember,
   twin: provideMember,
   async twinPage({ browser }, runTest) {
@@ -62,9 +71,9 @@ export async function openHub(page: Page, { subject }: ApiMember, storedData: St
   await signIn(page, subject);
 }
 
-export async function optIn(page: Page, careerStage = 'Mid') {
+export async function optIn(page: Page) {
   await getOptInSwitch(page).click();
-  await selectOption(page, careerStage);
+  await selectOption(page, 'Mid');
   await page.getByRole('checkbox', { name: 'I am 18 or older' }).click();
   await getButton(page, 'Take part').click();
   await expect(getOptInSwitch(page)).toBeChecked();
@@ -85,7 +94,7 @@ export async function askQuestion(page: Page, question: string) {
 
 /** Replies to the oldest unanswered question or room prompt. */
 export async function sendReply(page: Page, reply: string) {
-  await getButton(page, /waiting for you$/).click();
+  await getButton(page, / to answer$/).click();
   await selectOption(page, reply);
   await getButton(page, 'Send reply').click();
   await expect(getButton(page, 'Send reply')).toBeHidden();

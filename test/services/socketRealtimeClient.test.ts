@@ -7,13 +7,16 @@ const mockCreateWebSocket = jest.fn(() => new FakeWebSocket());
 
 // Only the WebSocket is replaced: the Socket.IO client above it is the real one.
 jest.mock('socket.io-client', () => {
-  const { io, WebSocket } = jest.requireActual('socket.io-client');
+  const { io } = jest.requireActual('socket.io-client');
+  const { WebSocket } = jest.requireActual('engine.io-client');
   class FakeTransport extends WebSocket {
     createSocket() {
       return mockCreateWebSocket();
     }
   }
-  return { io: (url: string, options: object) => io(url, { ...options, transports: [FakeTransport] }) };
+  return {
+    io: (url: string, options: object) => io(url, { ...options, transports: [FakeTransport] }),
+  };
 });
 
 jest.useFakeTimers();
@@ -86,15 +89,18 @@ describe('reconnection', () => {
     { errorCode: 'session_expired', expectedToken: 'renewed-token' },
     { errorCode: 'unauthorized', expectedToken: 'renewed-token' },
     { errorCode: 'database_unavailable', expectedToken: 'first-token' },
-  ])('uses $expectedToken after a refusal with $errorCode', async ({ errorCode, expectedToken }) => {
-    await startClient();
+  ])(
+    'uses $expectedToken after a refusal with $errorCode',
+    async ({ errorCode, expectedToken }) => {
+      await startClient();
 
-    await getLatestSocket().refuseHandshake(errorCode);
-    await acceptNextAttempt();
+      await getLatestSocket().refuseHandshake(errorCode);
+      await acceptNextAttempt();
 
-    expect(mockCreateWebSocket).toHaveBeenCalledTimes(2);
-    expect(getLatestSocket().sentFrames).toEqual([`40{"token":"${expectedToken}"}`]);
-  });
+      expect(mockCreateWebSocket).toHaveBeenCalledTimes(2);
+      expect(getLatestSocket().sentFrames).toEqual([`40{"token":"${expectedToken}"}`]);
+    },
+  );
 
   test('follows a transport that ends during the handshake', async () => {
     await startClient();
@@ -178,7 +184,9 @@ describe('sendMessage', () => {
   test('emits the template ID and nothing else', async () => {
     await sendWithAck({ ok: true, message: buildMessage(1) });
 
-    expect(getLatestSocket().sentFrames.at(-1)).toBe('420["message:send",{"templateId":"raise.asked"}]');
+    expect(getLatestSocket().sentFrames.at(-1)).toBe(
+      '420["message:send",{"templateId":"raise.asked"}]',
+    );
   });
 
   test('resolves with the acknowledged message', async () => {
@@ -200,7 +208,10 @@ describe('sendMessage', () => {
   test('rejects as offline when no ack arrives in 8 seconds', async () => {
     const { client } = await connectClient();
 
-    const sending = Promise.all([client.sendMessage('raise.asked'), jest.advanceTimersByTimeAsync(8000)]);
+    const sending = Promise.all([
+      client.sendMessage('raise.asked'),
+      jest.advanceTimersByTimeAsync(8000),
+    ]);
 
     await expect(sending).rejects.toMatchObject({ errorCode: 'offline' });
   });

@@ -25,7 +25,12 @@ export class FakeWebSocket {
 
   async openTransport() {
     this.onopen?.();
-    await this.receiveFrame('0', { sid: 'engine', upgrades: [], pingInterval: 1e6, pingTimeout: 1e6 });
+    await this.receiveFrame('0', {
+      sid: 'engine',
+      upgrades: [],
+      pingInterval: 1e6,
+      pingTimeout: 1e6,
+    });
   }
 
   async acceptHandshake() {

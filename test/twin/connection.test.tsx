@@ -9,7 +9,13 @@ import { buildProfile } from '../support/factories';
 import { createFakeEmitter } from '../support/fakeEmitter';
 import { advanceTimers, openTab, pressControl, renderApp } from '../support/renderApp';
 import { renderTwinHub } from '../support/renderTwinHub';
-import { buildActiveHub, buildHub, buildOptedOutHub, buildPendingHub, buildQuota } from '../support/twinFactories';
+import {
+  buildActiveHub,
+  buildHub,
+  buildOptedOutHub,
+  buildPendingHub,
+  buildQuota,
+} from '../support/twinFactories';
 
 async function setInForeground(isInForeground: boolean) {
   act(() => focusManager.setFocused(isInForeground));
@@ -20,7 +26,10 @@ beforeEach(() => focusManager.setFocused(true));
 
 test('a signed-out user causes no request and no connection', async () => {
   const realtimeClient = createFakeEmitter();
-  const { apiClient } = await renderApp({ profile: buildProfile() }, createTestServices({ realtimeClient }));
+  const { apiClient } = await renderApp(
+    { profile: buildProfile() },
+    createTestServices({ realtimeClient }),
+  );
 
   await openTab('Twin');
 
@@ -42,7 +51,10 @@ test('a launch during an outage recovers when the socket connects', async () => 
   const realtimeClient = createFakeEmitter();
   const apiClient = createMockApiClient({ getHub });
   const sessionStore = createSignedInSessionStore();
-  await renderApp({ profile: buildProfile() }, createTestServices({ apiClient, realtimeClient, sessionStore }));
+  await renderApp(
+    { profile: buildProfile() },
+    createTestServices({ apiClient, realtimeClient, sessionStore }),
+  );
   await openTab('Twin');
   getHub.mockResolvedValue(buildActiveHub());
 
@@ -104,7 +116,10 @@ test('a return to the tab refetches, so that the server runs matching', async ()
 test('quotas are refetched at their reset time', async () => {
   const resetDelayMs = 120_000;
   const resetsAt = new Date(Date.now() + resetDelayMs).toISOString();
-  const { apiClient } = await renderTwinHub({ ...buildActiveHub(), waveQuota: { limit: 3, remaining: 0, resetsAt } });
+  const { apiClient } = await renderTwinHub({
+    ...buildActiveHub(),
+    waveQuota: { limit: 3, remaining: 0, resetsAt },
+  });
   apiClient.getHub.mockResolvedValue({ ...buildActiveHub(), waveQuota: buildQuota(3, 3) });
 
   await advanceTimers(resetDelayMs);

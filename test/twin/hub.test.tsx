@@ -44,11 +44,27 @@ test.each([
   { state: 'opted out', hub: buildOptedOutHub(), text: 'Off. Nobody can find you.' },
   { state: 'waiting', hub: buildHub(), text: 'No eligible member yet' },
   { state: 'newly matched', hub: buildPendingHub(), text: 'You have a twin' },
-  { state: 'awaiting the twin', hub: buildPendingHub({ youWaved: true }), text: 'Waiting for a Wave back' },
-  { state: 'awaiting the user', hub: buildPendingHub({ twinWaved: true }), text: 'Your twin waved' },
+  {
+    state: 'awaiting the twin',
+    hub: buildPendingHub({ youWaved: true }),
+    text: 'Waiting for a Wave back',
+  },
+  {
+    state: 'awaiting the user',
+    hub: buildPendingHub({ twinWaved: true }),
+    text: 'Your twin waved',
+  },
   { state: 'active', hub: buildActiveHub(), text: 'Active match' },
-  { state: 'ended', hub: buildHub({ lastMatchEndedAt: TIMESTAMP }), text: 'Your last match has ended' },
-  { state: 'suspended', hub: buildOptedOutHub({ suspended: true }), text: 'This account cannot take part' },
+  {
+    state: 'ended',
+    hub: buildHub({ lastMatchEndedAt: TIMESTAMP }),
+    text: 'Your last match has ended',
+  },
+  {
+    state: 'suspended',
+    hub: buildOptedOutHub({ suspended: true }),
+    text: 'This account cannot take part',
+  },
 ])('shows "$text" when $state', async ({ hub, text }) => {
   await renderTwinHub(hub);
 

@@ -45,7 +45,9 @@ describe('the opt-in step', () => {
 
     await submitOptInStep();
 
-    expect(apiClient.optIn.mock.calls).toEqual([[{ incomeBand: 9, region: 'North America', careerStage: 'senior' }]]);
+    expect(apiClient.optIn.mock.calls).toEqual([
+      [{ incomeBand: 9, region: 'North America', careerStage: 'senior' }],
+    ]);
     expect(screen.getByRole('switch', { name: SWITCH_LABEL })).toBeChecked();
   });
 

@@ -22,7 +22,9 @@ const guestRoom = buildRoom({ role: 'guest', kitId: null, messages: [receivedPro
 
 async function enterRoom(room: Room) {
   const { id, role, kitId } = room;
-  const context = await renderTwinHub(buildActiveHub({ openRoom: { id, role, kitId, unansweredCount: 0 } }));
+  const context = await renderTwinHub(
+    buildActiveHub({ openRoom: { id, role, kitId, unansweredCount: 0 } }),
+  );
   context.apiClient.getRoom.mockResolvedValue(room);
   await pressControl(/Decision Room/);
   return context;
@@ -67,7 +69,7 @@ test('the buyer has nothing to send after the last prompt', async () => {
 test('the guest replies with a fixed reply', async () => {
   const { emitter } = await enterRoom(guestRoom);
 
-  await pressControl('1 prompt is waiting for you');
+  await pressControl('1 prompt to answer');
   await pressControl('Yes.', 'radio');
   await pressControl('Send reply');
 
@@ -82,7 +84,7 @@ test('the guest cannot send a prompt', async () => {
 
 test('a room that the other member closes takes no more replies', async () => {
   const { apiClient, emitEvent } = await enterRoom(guestRoom);
-  await pressControl('1 prompt is waiting for you');
+  await pressControl('1 prompt to answer');
   apiClient.getRoom.mockResolvedValue({ ...guestRoom, state: 'closed' });
 
   await emitEvent('room:state', { roomId: ROOM_ID, matchId: MATCH_ID, state: 'closed' });

@@ -7,7 +7,13 @@ import { expectAccessibleControls, getAnnouncements } from '../support/accessibi
 import { TIMESTAMP } from '../support/factories';
 import { pressControl } from '../support/renderApp';
 import { renderTwinHub } from '../support/renderTwinHub';
-import { buildActiveHub, buildMatchSummary, buildOptedOutHub, buildPendingHub, MATCH_ID } from '../support/twinFactories';
+import {
+  buildActiveHub,
+  buildMatchSummary,
+  buildOptedOutHub,
+  buildPendingHub,
+  MATCH_ID,
+} from '../support/twinFactories';
 
 const endedMatch = buildMatchSummary({ id: 'match-0', state: 'ended', endedAt: TIMESTAMP });
 

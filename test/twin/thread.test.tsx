@@ -24,7 +24,10 @@ import {
 const ownQuestion = buildMessage(1, { sender: 'you' });
 const twinQuestion = buildMessage(2, { templateId: COMMUTE_QUESTION.id });
 
-async function openThread(page: MessagePage | Promise<MessagePage> = buildPage([]), hub = buildActiveHub()) {
+async function openThread(
+  page: MessagePage | Promise<MessagePage> = buildPage([]),
+  hub = buildActiveHub(),
+) {
   const context = await renderTwinHub(hub);
   context.apiClient.listMessages.mockResolvedValue(page);
   await pressControl('Open thread');
@@ -108,7 +111,7 @@ describe('replying', () => {
   test('reaches a question that is older than the loaded page', async () => {
     await openThread(buildPage([], { unansweredQuestions: [ownQuestion, twinQuestion] }));
 
-    await pressControl('1 question is waiting for you');
+    await pressControl('1 question to answer');
 
     expect(screen.getByRole('heading', { name: 'Choose a reply' })).toBeOnTheScreen();
     expect(screen.getByText(COMMUTE_QUESTION.text)).toBeOnTheScreen();

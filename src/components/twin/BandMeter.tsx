@@ -13,7 +13,7 @@ const BANDS = Array.from({ length: INCOME_BAND_COUNT }, (_, index) => index + 1)
 
 // Fixed column widths keep the segments of two meters aligned.
 const NAME_WIDTH = 36;
-const VALUE_WIDTH = 54;
+const VALUE_WIDTH = 58;
 
 interface BandMeterProps {
   member: Member;

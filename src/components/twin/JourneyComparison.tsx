@@ -18,7 +18,7 @@ function MemberValue({ member, value }: { member: Member; value: string }): Reac
   return (
     <View style={styles.value}>
       <View style={[styles.dot, { backgroundColor: colors[MEMBER_TINTS[member]] }]} />
-      <AppText variant="bodyCompact" weight="medium">
+      <AppText variant="small" weight="medium">
         {value}
       </AppText>
     </View>
@@ -76,7 +76,8 @@ export function JourneyComparison({
 
 const styles = StyleSheet.create({
   meters: { gap: spacing.small },
-  values: { maxWidth: '100%' },
-  value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  values: { maxWidth: '100%', columnGap: spacing.small },
+  // The longest region fits in `minWidth`, which aligns the columns of both rows.
+  value: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: 105 },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

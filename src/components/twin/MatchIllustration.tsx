@@ -2,11 +2,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { DialIcon } from '../artwork/DialIcon';
 
-export type MatchScene = 'matched' | 'waiting' | 'idle' | 'disconnected';
+type MatchScene = 'matched' | 'waiting' | 'idle' | 'disconnected';
 
 type DialAppearance = Omit<ComponentProps<typeof DialIcon>, 'size'>;
 
@@ -79,5 +79,5 @@ export function MatchIllustration({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  padded: { paddingVertical: 12 },
+  padded: { paddingVertical: spacing.extraSmall },
 });

@@ -29,7 +29,7 @@ export function NoticeLink({ tone, icon, title, message, onPress }: NoticeLinkPr
           <AppText variant="bodyCompact" weight="semibold">
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {message}
           </AppText>
         </View>

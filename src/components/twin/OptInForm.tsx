@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useProfileJourney } from '@/hooks/twin/useProfileJourney';
 import { useTwinMutation } from '@/hooks/twin/useTwinMutations';
@@ -85,10 +85,12 @@ export function OptInForm({ sharedBand }: OptInFormProps): ReactElement {
         </Footnote>
       </Section>
       {!isUpdate && (
-        <CheckboxRow label="I am 18 or older" isChecked={isAdult} onChange={setIsAdult} />
-      )}
-      {isSubmitted && !isAdult && (
-        <FieldError message="Member Twin is for people aged 18 or older." />
+        <View>
+          <CheckboxRow label="I am 18 or older" isChecked={isAdult} onChange={setIsAdult} />
+          {isSubmitted && !isAdult && (
+            <FieldError message="Member Twin is for people aged 18 or older." />
+          )}
+        </View>
       )}
       {error && <ErrorBanner error={error} />}
       <Button

@@ -34,7 +34,7 @@ export function createSocketRealtimeClient(
   apiUrl: string,
   { getSessionToken, renewSessionToken }: TokenSource,
 ): RealtimeClient {
-  let socket: TwinSocket | null = null;
+  let latestSocket: TwinSocket | null = null;
 
   function openConnection(listeners: RealtimeListeners): () => void {
     let isClosed = false;
@@ -57,13 +57,14 @@ export function createSocketRealtimeClient(
 
     function connectSocket(token: string): void {
       if (isClosed) return;
-      socket = io(apiUrl, {
+      const socket: TwinSocket = io(apiUrl, {
         auth: { token },
         transports: ['websocket'],
         timeout: REQUEST_TIMEOUT_MS,
         reconnection: false,
         forceNew: true,
       });
+      latestSocket = socket;
       socket.on('connect', () => {
         retryCount = 0;
         listeners.connect();
@@ -84,18 +85,19 @@ export function createSocketRealtimeClient(
     return () => {
       isClosed = true;
       clearTimeout(retryTimer);
-      socket?.disconnect();
+      latestSocket?.disconnect();
     };
   }
 
   async function sendMessage(templateId: string): Promise<TwinMessage | null> {
+    const socket = latestSocket;
     if (!socket?.connected) return null;
     const ack = await socket
       .timeout(REQUEST_TIMEOUT_MS)
       .emitWithAck('message:send', { templateId })
       .catch((cause: unknown) => {
         // A transport that loses an ack may be losing events too.
-        socket?.disconnect();
+        socket.disconnect();
         throw new ApiError('offline', { cause });
       });
 

@@ -37,5 +37,5 @@ export function describeMessage(catalogue: Catalogue, message: TwinMessage): str
 }
 
 export function describeUnansweredCount(count: number, noun: 'question' | 'prompt'): string {
-  return count === 1 ? `1 ${noun} is waiting for you` : `${count} ${noun}s are waiting for you`;
+  return `${count} ${noun}${count === 1 ? '' : 's'} to answer`;
 }

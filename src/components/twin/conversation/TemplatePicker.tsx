@@ -77,14 +77,18 @@ export function TemplatePicker({
         <ScrollView key={options.at(0)?.id} persistentScrollbar alwaysBounceVertical={false}>
           <OptionGroup label={`Choose a ${noun}`}>
             {options.map((option) => (
-              <OptionRow
+              <View
                 key={option.id}
-                label={option.text}
-                caption={option.disabledReason}
-                isDisabled={option.disabledReason !== undefined}
-                isSelected={option === selectedOption}
-                onSelect={() => setSelectedId(option.id)}
-              />
+                style={option.disabledReason !== undefined && styles.disabledOption}
+              >
+                <OptionRow
+                  label={option.text}
+                  caption={option.disabledReason}
+                  isDisabled={option.disabledReason !== undefined}
+                  isSelected={option === selectedOption}
+                  onSelect={() => setSelectedId(option.id)}
+                />
+              </View>
             ))}
           </OptionGroup>
         </ScrollView>
@@ -106,4 +110,5 @@ const styles = StyleSheet.create({
   tallPicker: { flexShrink: 1, maxHeight: '86%' },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.medium },
   title: { flex: 1 },
+  disabledOption: { opacity: 0.65 },
 });

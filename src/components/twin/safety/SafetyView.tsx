@@ -33,8 +33,8 @@ export function SafetyView({ onRequest }: SafetyViewProps): ReactElement {
       <Banner
         tone="positive"
         icon={ShieldCheck}
-        title="Each of these works at once"
-        message="A member only ever learns that a match ended, never why."
+        title="You are always in control"
+        message="Each action works at once. The other member learns only that a match ended, never why."
       />
       {currentMatch && (
         <Section title="Your current match">
@@ -49,7 +49,7 @@ export function SafetyView({ onRequest }: SafetyViewProps): ReactElement {
               isDestructive
               icon={Ban}
               label="Block"
-              caption="End it, and never be matched with them again."
+              caption="End it and never be matched again."
               onPress={() => onRequest({ action: 'block', matchId: currentMatch.id })}
             />
             <ListRow
