@@ -38,7 +38,7 @@ test('in airplane mode the hub says so, and the Raise Test works', async ({ page
   await expect(getText(page, 'Offline — try again later')).toBeVisible();
 
   await getButton(page, 'Test a raise').click();
-  await getField(page, 'New income').fill('66000');
+  await getField(page, 'Income with raise').fill('66000');
 
   await expect(getText(page, '+10%')).toBeVisible();
 });

@@ -80,7 +80,7 @@ test('a question whose connection drops before its ack appears once', async ({
   await page.routeWebSocket(/socket\.io/, (pageSocket) => {
     pageSocket.connectToServer().onMessage((frame) => {
       // Both the question's message:new event and its ack contain the template ID.
-      if (!frame.includes('raise.asked')) return pageSocket.send(frame);
+      if (!frame.includes('"raise.asked"')) return pageSocket.send(frame);
       if (!frame.includes('"ok"')) return;
       droppedAckCount += 1;
       return pageSocket.close();

@@ -113,16 +113,11 @@ test('a return to the tab refetches, so that the server runs matching', async ()
   expect(screen.getByText('You have a twin')).toBeOnTheScreen();
 });
 
-test('quotas are refetched at their reset time', async () => {
-  const resetDelayMs = 120_000;
-  const resetsAt = new Date(Date.now() + resetDelayMs).toISOString();
-  const { apiClient } = await renderTwinHub({
-    ...buildActiveHub(),
-    waveQuota: { limit: 3, remaining: 0, resetsAt },
-  });
+test('a quota reset, which has no event, shows within a minute', async () => {
+  const { apiClient } = await renderTwinHub({ ...buildActiveHub(), waveQuota: buildQuota(0, 3) });
   apiClient.getHub.mockResolvedValue({ ...buildActiveHub(), waveQuota: buildQuota(3, 3) });
 
-  await advanceTimers(resetDelayMs);
+  await advanceTimers(60_000);
 
   expect(screen.getByText(/3 of 3 Waves left/)).toBeOnTheScreen();
 });

@@ -117,6 +117,18 @@ describe('replying', () => {
     expect(screen.getByText(COMMUTE_QUESTION.text)).toBeOnTheScreen();
   });
 
+  test('ends when the reply was stored although its ack was lost', async () => {
+    const { apiClient, emitter } = await openThread(buildPage([twinQuestion]));
+    emitter.sendMessage.mockRejectedValue(new ApiError('offline'));
+    apiClient.listMessages.mockResolvedValue(buildPage([buildReply(3, twinQuestion)]));
+
+    await pressControl('1 question to answer');
+    await pressControl('Yes.', 'radio');
+    await pressControl('Send reply');
+
+    expect(screen.queryByRole('button', { name: 'Send reply' })).toBeNull();
+  });
+
   test('quotes the question when another message lies between', async () => {
     await openThread(buildPage([buildReply(3, ownQuestion), twinQuestion]));
 

@@ -16,10 +16,10 @@ const TWIN_STATE_KEY = ['twinState'];
 
 export const CATALOGUE_KEY = ['twinCatalogue'];
 
-/** Limits refetching on a phone whose clock is already past the server's reset time. */
-const MIN_RESET_DELAY_MS = 60_000;
+/** No event reports a quota reset or an expired match, and the server may drop an event. */
+const POLL_INTERVAL_MS = 60_000;
 
-export type Thread = Pick<MessagePage, 'messages' | 'unansweredQuestions'>;
+type Thread = Pick<MessagePage, 'messages' | 'unansweredQuestions'>;
 
 /**
  * Refetches the twin state over HTTP. Events and acks only trigger this and are never written to
@@ -31,10 +31,6 @@ export async function refetchTwinState(queryClient: QueryClient): Promise<void> 
   await queryClient.invalidateQueries({ queryKey: TWIN_STATE_KEY });
 }
 
-function getQuotaResetDelay({ waveQuota }: Hub): number {
-  return Math.max(Date.parse(waveQuota.resetsAt) - Date.now(), MIN_RESET_DELAY_MS);
-}
-
 /** Makes no request while signed out. */
 export function useHub(): UseQueryResult<Hub> {
   const { apiClient } = useServices();
@@ -43,7 +39,7 @@ export function useHub(): UseQueryResult<Hub> {
     queryKey: [...TWIN_STATE_KEY, 'hub'],
     queryFn: () => apiClient.getHub(),
     enabled: isSignedIn,
-    refetchInterval: ({ state: { data: hub } }) => hub?.optIn === true && getQuotaResetDelay(hub),
+    refetchInterval: ({ state }) => (state.data?.match ? POLL_INTERVAL_MS : false),
   });
 }
 
@@ -63,6 +59,7 @@ export function useThread(matchId: string): UseInfiniteQueryResult<Thread> {
     queryFn: ({ pageParam }) => apiClient.listMessages(matchId, pageParam),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: (page) => page.nextBefore,
+    refetchInterval: POLL_INTERVAL_MS,
     select: ({ pages }) => ({
       messages: pages.flatMap((page) => page.messages),
       unansweredQuestions: pages.at(0)?.unansweredQuestions ?? [],
@@ -75,6 +72,7 @@ export function useRoom(roomId: string): UseQueryResult<Room> {
   return useQuery({
     queryKey: [...TWIN_STATE_KEY, 'room', roomId],
     queryFn: () => apiClient.getRoom(roomId),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

@@ -49,19 +49,25 @@ interface RoomViewProps {
 
 export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): ReactElement {
   const isBannerPinned = !useIsHeightCompact();
-  const [promptToAnswer, setPromptToAnswer] = useState<TwinMessage | null>(null);
+  const [replyTargetId, setReplyTargetId] = useState<number | null>(null);
+  const unansweredPrompts = room.messages.filter(({ awaitsReply }) => awaitsReply);
+  const replyTarget = unansweredPrompts.find(({ id }) => id === replyTargetId);
   const isOpen = room.state === 'open';
   useAnnouncement(isOpen ? null : CLOSED_TEXT);
+
+  function openReplyPicker(prompt: TwinMessage): void {
+    setReplyTargetId(prompt.id);
+  }
 
   function renderComposer(): ReactElement {
     if (!isOpen) return <ComposerBar caption={CLOSED_TEXT} />;
     if (room.role === 'buyer') return <PromptComposer room={room} catalogue={catalogue} />;
-    if (promptToAnswer !== null) {
+    if (replyTarget) {
       return (
         <ReplyPicker
           catalogue={catalogue}
-          question={promptToAnswer}
-          onClose={() => setPromptToAnswer(null)}
+          question={replyTarget}
+          onClose={() => setReplyTargetId(null)}
         />
       );
     }
@@ -69,8 +75,8 @@ export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): React
       <ComposerBar caption="Your twin sends the prompts. Replies are always free.">
         <UnansweredNotice
           catalogue={catalogue}
-          unansweredQuestions={room.messages.filter(({ awaitsReply }) => awaitsReply)}
-          onReply={setPromptToAnswer}
+          unansweredQuestions={unansweredPrompts}
+          onReply={openReplyPicker}
         />
       </ComposerBar>
     );
@@ -87,7 +93,7 @@ export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): React
       <MessageList
         messages={[...room.messages].reverse()}
         catalogue={catalogue}
-        onReply={isOpen ? setPromptToAnswer : undefined}
+        onReply={isOpen ? openReplyPicker : undefined}
         header={
           <View style={styles.listHeader}>
             {!isBannerPinned && <PrivacyBanner />}

@@ -18,8 +18,6 @@ import { UnansweredNotice } from './UnansweredNotice';
 import type { Journeys } from '../JourneyComparison';
 import { QueryStatusView } from '../QueryStatusView';
 
-type OpenPicker = { kind: 'question' } | { kind: 'reply'; question: TwinMessage } | null;
-
 interface ThreadViewProps {
   match: CurrentMatch;
   journeys: Journeys;
@@ -29,13 +27,16 @@ export function ThreadView({ match, journeys }: ThreadViewProps): ReactElement {
   const timeFormatter = useTimeFormatter();
   const catalogueQuery = useCatalogue();
   const threadQuery = useThread(match.id);
-  const [openPicker, setOpenPicker] = useState<OpenPicker>(null);
+  const [isAsking, setIsAsking] = useState(false);
+  const [replyTargetId, setReplyTargetId] = useState<number | null>(null);
 
   if (!catalogueQuery.data || !threadQuery.data) {
     return <QueryStatusView queries={[catalogueQuery, threadQuery]} />;
   }
   const catalogue = catalogueQuery.data;
   const { messages, unansweredQuestions } = threadQuery.data;
+  const replyTarget = unansweredQuestions.find(({ id }) => id === replyTargetId);
+  const isQuotaUsed = match.questionQuota.remaining === 0;
 
   function loadEarlierMessages(): void {
     // Cancelling a refetch would lose the new message that caused it.
@@ -43,12 +44,50 @@ export function ThreadView({ match, journeys }: ThreadViewProps): ReactElement {
   }
 
   function openQuestionPicker(): void {
-    if (match.questionQuota.remaining === 0) showErrorToast(new ApiError('limit'));
-    else setOpenPicker({ kind: 'question' });
+    if (isQuotaUsed) showErrorToast(new ApiError('limit'));
+    else setIsAsking(true);
   }
 
   function openReplyPicker(question: TwinMessage): void {
-    setOpenPicker({ kind: 'reply', question });
+    setIsAsking(false);
+    setReplyTargetId(question.id);
+  }
+
+  function renderComposer(): ReactElement {
+    if (replyTarget) {
+      return (
+        <ReplyPicker
+          catalogue={catalogue}
+          question={replyTarget}
+          onClose={() => setReplyTargetId(null)}
+        />
+      );
+    }
+    if (isAsking) {
+      return (
+        <QuestionPicker
+          topics={catalogue.topics}
+          quota={match.questionQuota}
+          unansweredQuestions={unansweredQuestions}
+          onClose={() => setIsAsking(false)}
+        />
+      );
+    }
+    return (
+      <ComposerBar caption={describeQuota(match.questionQuota, 'questions', timeFormatter)}>
+        <UnansweredNotice
+          catalogue={catalogue}
+          unansweredQuestions={unansweredQuestions}
+          onReply={openReplyPicker}
+        />
+        <Button
+          variant={isQuotaUsed ? 'secondary' : 'primary'}
+          icon={MessageCircleQuestion}
+          label="Ask a question"
+          onPress={openQuestionPicker}
+        />
+      </ComposerBar>
+    );
   }
 
   return (
@@ -71,36 +110,7 @@ export function ThreadView({ match, journeys }: ThreadViewProps): ReactElement {
           ) : undefined
         }
       />
-      {openPicker?.kind === 'question' && (
-        <QuestionPicker
-          topics={catalogue.topics}
-          quota={match.questionQuota}
-          unansweredQuestions={unansweredQuestions}
-          onClose={() => setOpenPicker(null)}
-        />
-      )}
-      {openPicker?.kind === 'reply' && (
-        <ReplyPicker
-          catalogue={catalogue}
-          question={openPicker.question}
-          onClose={() => setOpenPicker(null)}
-        />
-      )}
-      {openPicker === null && (
-        <ComposerBar caption={describeQuota(match.questionQuota, 'questions', timeFormatter)}>
-          <UnansweredNotice
-            catalogue={catalogue}
-            unansweredQuestions={unansweredQuestions}
-            onReply={openReplyPicker}
-          />
-          <Button
-            variant={match.questionQuota.remaining === 0 ? 'secondary' : 'primary'}
-            icon={MessageCircleQuestion}
-            label="Ask a question"
-            onPress={openQuestionPicker}
-          />
-        </ComposerBar>
-      )}
+      {renderComposer()}
     </>
   );
 }
