@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import { buildProfile } from '../../test/support/factories';
 import { getButton, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { chooseHomePlace } from '../support/onboarding';
@@ -23,4 +24,19 @@ test('onboarding', async ({ page }) => {
 
   await getButton(page, 'Go to My View').click();
   await captureScreen(page, 'my-view-empty');
+});
+
+test('home settings', async ({ page }) => {
+  await openApp(page, { profile: buildProfile() });
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Home, currency and household').click();
+  await captureScreen(page, 'home-settings');
+
+  await chooseHomePlace(page, 'Berlin');
+  await captureScreen(page, 'home-settings-new-country');
+
+  await getButton(page, /^Currency:/).click();
+  await page.getByRole('searchbox', { name: 'Search a currency' }).fill('EUR');
+  await getButton(page, 'Choose').click();
+  await captureScreen(page, 'home-settings-new-currency');
 });

@@ -51,8 +51,8 @@ export const IncomeView = memo(function IncomeView({
     onExplain(buildLifeHourFormula(overview, income.pay, formatter));
   }
 
-  function editIncome(): void {
-    navigation.navigate('Income');
+  function editAssumptions(): void {
+    navigation.navigate('Income', { showsAssumptionsFirst: true });
   }
 
   return (
@@ -60,7 +60,7 @@ export const IncomeView = memo(function IncomeView({
       <HomeSummary home={overview.home} />
       <MetricGrid overview={overview} householdSize={profile} onExplain={onExplain} />
       {overview.home.confidence === 'low' && (
-        <LowConfidenceNotice overview={overview} onEditAssumptions={editIncome} />
+        <LowConfidenceNotice overview={overview} onEditAssumptions={editAssumptions} />
       )}
       <PositionCurveCard overview={overview} />
       <IncomeLensCard
@@ -76,7 +76,12 @@ export const IncomeView = memo(function IncomeView({
         </RowCard>
       </FormulaButton>
       <Columns>
-        <Button variant="secondary" label="Edit" icon={Pencil} onPress={editIncome} />
+        <Button
+          variant="secondary"
+          label="Edit"
+          icon={Pencil}
+          onPress={() => navigation.navigate('Income')}
+        />
         <Button
           label="Share"
           icon={Share}

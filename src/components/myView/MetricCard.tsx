@@ -15,10 +15,6 @@ import type { NumberRange } from '@/types/estimate';
 const MAX_CHARACTER_COUNT_WITH_ICON = 7;
 const MIN_WINDOW_WIDTH_WITH_ICON = 375;
 
-function breakBeforeLastWord(text: string): string {
-  return text.replace(/ (\S+)$/, '\n$1');
-}
-
 interface MetricCardProps {
   title: string;
   tone: Tone;
@@ -65,7 +61,7 @@ export function MetricCard({
               maxFontSizeMultiplier={1.4}
               style={!isPrefixWrapped && styles.baseline}
             >
-              {breakBeforeLastWord(prefix)}
+              {prefix.replace(' ', '\n')}
             </AppText>
           )}
           <FittedText variant="title" style={[styles.figure, styles.baseline]}>

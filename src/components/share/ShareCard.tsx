@@ -7,7 +7,6 @@ import { HeroScene } from '@/components/artwork/HeroScene';
 import { FittedText } from '@/components/FittedText';
 import { RowGroup } from '@/components/RowGroup';
 import { SplitRow } from '@/components/SplitRow';
-import { Wordmark } from '@/components/Wordmark';
 import type { ShareCardText } from '@/text/shareCard';
 import { colors, radii, sizes, spacing, tones } from '@/theme';
 
@@ -29,12 +28,12 @@ export function ShareCard({
         <HeroScene lighting="dusk" skyHeight={226} waterHeight={34}>
           <EmblemDial isLit scale={0.57} />
         </HeroScene>
-        <View style={styles.wordmark}>
-          <Wordmark fontSize={19} />
-        </View>
+        <AppText variant="wordmark" color="accent" allowFontScaling={false} style={styles.wordmark}>
+          Wagedial
+        </AppText>
         <View accessible style={styles.text}>
           <View>
-            <FittedText variant="display" align="center">
+            <FittedText isFigure={false} variant="display" align="center">
               {headline}
             </FittedText>
             <AppText variant="bodyCompact" color="textSecondary" align="center">
@@ -72,7 +71,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   image: { backgroundColor: colors.background },
-  wordmark: { position: 'absolute', top: spacing.cardPadding, alignSelf: 'center' },
+  wordmark: { position: 'absolute', top: spacing.cardGap, fontSize: 19, alignSelf: 'center' },
   text: { gap: spacing.medium, padding: spacing.cardPadding, paddingTop: 0 },
   metrics: {
     paddingHorizontal: spacing.cardGap,
