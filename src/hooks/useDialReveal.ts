@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import {
-  Easing,
   ReduceMotion,
   type SharedValue,
   useReducedMotion,
@@ -10,6 +9,12 @@ import {
 } from 'react-native-reanimated';
 
 import { durations } from '@/theme';
+
+/** A delayed first frame can pass a negative `timeFraction`, which would show a negative amount. */
+function easeOutCubic(timeFraction: number): number {
+  'worklet';
+  return 1 - (1 - Math.max(timeFraction, 0)) ** 3;
+}
 
 interface DialReveal {
   /** Rises from 0 to 1. With Reduce Motion on, it starts at 1. */
@@ -25,11 +30,13 @@ export function useDialReveal(): DialReveal {
 
   useFocusEffect(
     useCallback(() => {
-      progress.set(
-        withTiming(1, { duration: durations.dialReveal, easing: Easing.out(Easing.cubic) }),
-      );
+      progress.set(withTiming(1, { duration: durations.dialReveal, easing: easeOutCubic }));
       nightOpacity.set(
-        withTiming(0, { duration: durations.sceneFade, reduceMotion: ReduceMotion.Never }),
+        withTiming(0, {
+          duration: durations.sceneFade,
+          easing: easeOutCubic,
+          reduceMotion: ReduceMotion.Never,
+        }),
       );
     }, [progress, nightOpacity]),
   );
