@@ -2,6 +2,7 @@ import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
+from socketio import AsyncServer
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -81,6 +82,16 @@ async def test_failed_commit_emits_nothing(pair, connect_socket, monkeypatch):
 
     assert response.status_code == 503
     assert await socket.collect_events() == []
+
+
+async def test_message_is_acknowledged_while_its_events_are_blocked(pair, monkeypatch):
+    unblocked = asyncio.Event()
+    monkeypatch.setattr(AsyncServer, "emit", lambda *_args, **_kwargs: unblocked.wait())
+
+    response = await send_template(pair.first, QUESTION_ID)
+    unblocked.set()
+
+    assert response.status_code == 201
 
 
 @pytest.mark.parametrize("ending", MATCH_ENDINGS)

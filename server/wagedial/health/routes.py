@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from wagedial.dependencies import DbSession
-from wagedial.errors import document_errors
+from wagedial.errors import ErrorResponse
 from wagedial.schemas import ResponseModel
 
 router = APIRouter(tags=["health"])
@@ -14,7 +14,10 @@ class HealthResponse(ResponseModel):
     status: Literal["ok"]
 
 
-@router.get("/health", responses=document_errors())
+@router.get(
+    "/health",
+    responses={503: {"model": ErrorResponse, "description": "errorCode: database_unavailable"}},
+)
 async def get_health(db_session: DbSession) -> HealthResponse:
     """Succeed only if the database answers a query."""
     await db_session.execute(select(1))

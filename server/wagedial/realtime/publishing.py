@@ -1,5 +1,6 @@
 """Ties realtime events to the transaction that causes them."""
 
+import asyncio
 from collections import defaultdict
 from dataclasses import dataclass
 from typing import Any, Literal
@@ -14,6 +15,12 @@ from wagedial.realtime.server import get_session_room
 from wagedial.schemas import ResponseModel
 
 EventName = Literal["match:update", "message:new", "room:state"]
+
+# An unresponsive Redis must not delay the response to a committed request past the app's timeout.
+MAX_EMIT_WAIT_SECONDS = 2
+
+# asyncio keeps only weak references to running tasks.
+_emit_tasks: set[asyncio.Task[None]] = set()
 
 
 @dataclass(frozen=True)
@@ -36,8 +43,19 @@ class PublishingSession(AsyncSession):
 
     async def commit(self) -> None:
         events, self._queued_events = self._queued_events, []
-        rooms_by_recipient = await self._find_socket_rooms(events) if events else {}
+        if not events:
+            await super().commit()
+            return
+        rooms_by_recipient = await self._find_socket_rooms(events)
         await super().commit()
+        emit_task = asyncio.create_task(self._emit_events(events, rooms_by_recipient))
+        _emit_tasks.add(emit_task)
+        emit_task.add_done_callback(_emit_tasks.discard)
+        await asyncio.wait([emit_task], timeout=MAX_EMIT_WAIT_SECONDS)
+
+    async def _emit_events(
+        self, events: list[QueuedEvent], rooms_by_recipient: dict[UUID, list[str]]
+    ) -> None:
         for event in events:
             payload = event.payload.model_dump(mode="json")
             for room in rooms_by_recipient.get(event.recipient_id, []):
