@@ -44,7 +44,7 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
       <PlaceHeading place={place} isHome={isHome} />
       {!baseline && (
         <IncomePrompt
-          title="What would your pay buy here?"
+          title="See your pay here"
           message={`Add your income to see your Buying Power in ${place.name}. It stays on this phone.`}
         />
       )}

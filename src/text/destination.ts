@@ -38,7 +38,7 @@ export function describeEquivalentPay(
   currency: string,
   formatter: Formatter,
 ): string {
-  const caption = 'A year before tax, to buy here what your pay buys at home.';
+  const caption = 'Yearly pay before tax that buys here what yours buys at home.';
   const { period, paymentsPerYear } = job.pay;
   if (equivalentPay === null || period === 'year') return caption;
 

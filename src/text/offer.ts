@@ -37,10 +37,10 @@ export const OFFER_FACTOR_TEXT: Record<OfferFactor, { label: string; question: s
   growth: { label: 'Growth', question: 'What could you learn there?' },
   stability: { label: 'Stability', question: 'How settled is the role?' },
   flexibility: { label: 'Flexibility', question: 'Who sets the hours?' },
-  benefits: { label: 'Benefits', question: 'What leave, health cover and pension?' },
+  benefits: { label: 'Benefits', question: 'What leave, cover and pension?' },
   rent: { label: 'Rent', question: 'What would a home like yours cost?' },
   movingCosts: { label: 'Moving costs', question: 'Who pays for the move?' },
-  visa: { label: 'Visa', question: 'May you work there, and who applies?' },
+  visa: { label: 'Visa', question: 'Are you allowed to work there?' },
 };
 
 export function describeOfferHeadline({ moneyChange, annualHoursChange }: OfferResult): string {
@@ -76,9 +76,10 @@ export function describeOfferConversion(
   const adjusted = formatWholeMoney(result.adjustedNetIncome, baseline.currency);
   if (isHome) return `Take-home pay of ${offered} a year converts to **${adjusted}**.`;
 
+  const current = formatWholeMoney(result.currentNetIncome, baseline.currency);
   const placeName = getPlace(terms.placeId).name;
   const homeName = getPlace(baseline.homePlaceId).name;
-  return `Take-home pay of ${offered} a year in ${placeName} buys what **${adjusted}** buys in ${homeName}.`;
+  return `Take-home pay of ${offered} a year in ${placeName} buys what **${adjusted}** buys in ${homeName}, where you take home ${current}.`;
 }
 
 export function listOfferAssumptions(

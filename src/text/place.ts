@@ -40,7 +40,7 @@ export function describeTypicalTaxRate(place: Place, formatter: Formatter): stri
   const taxRate = getTypicalTaxRate(place.country);
   return taxRate === null
     ? `No typical rate is built in for ${place.name}. Count income tax and social contributions.`
-    : `Nationally, a single person on average pay has ${formatter.formatPercent(taxRate)} deducted.`;
+    : `${formatter.formatPercent(taxRate)} is the national rate for a single person on average pay.`;
 }
 
 /** Returns why a comparison of `place` with `homePlace` has low confidence, or null. */

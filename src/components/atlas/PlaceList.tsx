@@ -17,7 +17,7 @@ import type { Place } from '@/types/place';
 import { PlaceRow } from './PlaceRow';
 
 /** The narrowest screen, at the default text size, with room for a name beside its badge. */
-const MIN_SINGLE_LINE_WIDTH = 310;
+const MIN_SINGLE_LINE_WIDTH = 350;
 
 const listHeader = (
   <Footnote icon={Info} align="left">

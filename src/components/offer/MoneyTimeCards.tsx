@@ -8,8 +8,8 @@ import { isRange } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
+import { AmountFigure } from '@/components/place/AmountFigure';
 import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -59,7 +59,7 @@ const ChangeCard = memo(function ChangeCard({
   return (
     <Card accessible tone={titleProps.tone} style={styles.card}>
       <ChangeTitle {...titleProps} />
-      <FittedText variant="title">{value}</FittedText>
+      <AmountFigure>{value}</AmountFigure>
       <AppText variant="caption" color="textSecondary">
         {caption}
       </AppText>

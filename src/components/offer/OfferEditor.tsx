@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 
 import { listOfferFactors } from '@/calculations/offer';
 import { DraftGuard } from '@/components/decision/DraftGuard';
-import { SaveDecisionButton } from '@/components/decision/SaveDecisionButton';
 import { Footnote } from '@/components/Footnote';
 import { LiveFormProvider } from '@/components/form/LiveFormProvider';
 import { FormScreen } from '@/components/FormScreen';
@@ -21,6 +20,7 @@ import { OfferChecklist } from './OfferChecklist';
 import { OfferFields } from './OfferFields';
 import { OfferResultSection } from './OfferResultSection';
 import { OfferSummaryBar } from './OfferSummaryBar';
+import { SaveOfferButton } from './SaveOfferButton';
 
 interface OfferEditorProps {
   /** A stored offer, or a new one that is not stored yet. Only its first value is read. */
@@ -78,7 +78,7 @@ export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProp
           checkedFactors={decision.checkedFactors}
           onChange={(checkedFactors) => updateDecision({ checkedFactors })}
         />
-        <SaveDecisionButton decision={decision} form={form} />
+        <SaveOfferButton decision={decision} form={form} />
         <Footnote>An illustrative estimate, not advice.</Footnote>
       </FormScreen>
     </LiveFormProvider>

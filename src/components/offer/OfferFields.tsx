@@ -128,7 +128,7 @@ export const OfferFields = memo(function OfferFields({ baseline }: OfferFieldsPr
           <RangeField
             {...PRICE_FIELD_LABELS}
             name="homePriceFactor"
-            unit="× national"
+            unit="×"
             hint="1 is your country’s average. A narrower range gives a narrower result."
           />
         </Section>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { isRange } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,7 @@ import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { NO_RESULT } from '@/text/destination';
-import type { Tone } from '@/theme';
+import { colors, type Tone, typography } from '@/theme';
 import type { Estimate } from '@/types/estimate';
 import type { Place } from '@/types/place';
 import { roundEstimate } from '@/utils/rounding';
@@ -21,9 +21,7 @@ function IndexText({ value }: { value: Estimate }): ReactNode {
   return (
     <>
       {formatNumber(rounded.min)}
-      <AppText variant="heading" color="textMuted">
-        {' to '}
-      </AppText>
+      <Text style={styles.separator}> to </Text>
       {formatNumber(rounded.max)}
     </>
   );
@@ -74,5 +72,6 @@ export function BuyingPowerCard({
 
 const styles = StyleSheet.create({
   headline: { gap: 2 },
+  separator: { fontSize: typography.title.fontSize, letterSpacing: 0, color: colors.textMuted },
   figure: { maxWidth: '100%' },
 });

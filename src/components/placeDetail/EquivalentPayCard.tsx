@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isRange } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { FittedText } from '@/components/FittedText';
+import { AmountFigure } from '@/components/place/AmountFigure';
 import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -39,9 +39,9 @@ export function EquivalentPayCard({
           </AppText>
           {equivalentPay !== null && isRange(equivalentPay) && <UnverifiedBadge />}
         </SplitRow>
-        <FittedText variant="title" color={equivalentPay === null ? 'textMuted' : 'textPrimary'}>
+        <AmountFigure>
           {equivalentPay === null ? NO_RESULT : formatter.formatWholeMoney(equivalentPay, currency)}
-        </FittedText>
+        </AmountFigure>
         <AppText variant="small" color="textSecondary">
           {describeEquivalentPay(equivalentPay, job, currency, formatter)}
         </AppText>

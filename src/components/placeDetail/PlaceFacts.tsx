@@ -9,6 +9,7 @@ import { RowCard } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { hasProfile } from '@/data/places';
 import { useFormatter } from '@/hooks/useFormatter';
+import { roundModelledPay } from '@/text/incomeLens';
 import { describeRelativePrice } from '@/text/place';
 import type { HomeModel } from '@/types/incomeOverview';
 import type { Place, ProfiledPlace } from '@/types/place';
@@ -19,7 +20,7 @@ function ProfileFacts({ place, home }: { place: ProfiledPlace; home: HomeModel }
   const { relativePrice } = calculatePlacePrices(place, home, null);
   const { lowerQuartile, upperQuartile } = calculateIncomeQuartiles(profile);
   const middleHalf = [lowerQuartile, upperQuartile]
-    .map((quartile) => formatter.formatWholeMoney(quartile, country.currency))
+    .map((quartile) => formatter.formatWholeMoney(roundModelledPay(quartile), country.currency))
     .join(' to ');
 
   return (
