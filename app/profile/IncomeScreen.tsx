@@ -20,8 +20,9 @@ import { useLiveForm } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { useProfile } from '@/store/profileStore';
 import { describeTaxRateField } from '@/text/taxRateHint';
+import type { ScreenProps } from '@/types/navigation';
 
-export function IncomeScreen(): ReactElement {
+export function IncomeScreen({ route }: ScreenProps<'Income'>): ReactElement {
   const profile = useProfile();
   const locale = useNumberLocale();
   const formatter = useFormatter();
@@ -33,9 +34,13 @@ export function IncomeScreen(): ReactElement {
   );
   const form = useLiveForm(createIncomeValues(profile, locale), createSchema);
 
+  const showsAssumptionsFirst = route.params?.showsAssumptionsFirst ?? false;
+  const assumptionFields = home.profile === null && <HomeAssumptionFields home={home} />;
+
   return (
     <LiveFormProvider form={form}>
       <FormScreen header={<StackHeader title="Your income" action={<HideAmountsButton />} />}>
+        {showsAssumptionsFirst && assumptionFields}
         <Section title="Pay" accessory={<Footnote icon={Lock}>Kept on this phone only</Footnote>}>
           <PayField name="job" label="Income before tax" currency={currency} />
         </Section>
@@ -53,7 +58,7 @@ export function IncomeScreen(): ReactElement {
         <Section title="Household">
           <HouseholdFields currency={currency} />
         </Section>
-        {home.profile === null && <HomeAssumptionFields home={home} />}
+        {!showsAssumptionsFirst && assumptionFields}
         <SaveIncomeButton form={form} />
       </FormScreen>
     </LiveFormProvider>

@@ -63,6 +63,6 @@ test('a kit whose today side is locked', async ({ page }) => {
   const kit = buildKit(decision.id, { figuresBoundAt: '2026-01-01T00:00:00.000Z' });
   await openApp(page, { profile: buildProfile(), decisions: [decision], kits: [kit] });
   await openDecision(page, decision.name);
-  await getButton(page, /^Edit/).first().click();
+  await getButton(page, 'Edit the figures').click();
   await captureScreen(page, 'raise-locked');
 });

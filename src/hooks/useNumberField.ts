@@ -29,6 +29,7 @@ export function useNumberField(name: string, currency: string | undefined): Numb
   const [debouncedError, setDebouncedError] = useState(error);
   const text = field.value;
 
+  if (error === undefined && debouncedError !== undefined) setDebouncedError(undefined);
   useEffect(() => {
     if (error === debouncedError) return;
     const timer = setTimeout(() => setDebouncedError(error), ERROR_DELAY_MS);

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText, getMaxFontScale } from '@/components/AppText';
@@ -41,7 +41,7 @@ export interface NumberFieldProps extends Omit<FieldProps, 'error'> {
   onErrorChange?: (error: string | undefined) => void;
 }
 
-function CurrencyPrefix({
+const CurrencyPrefix = memo(function CurrencyPrefix({
   currency,
   size,
   isLocked,
@@ -58,7 +58,7 @@ function CurrencyPrefix({
       {symbol}
     </AppText>
   );
-}
+});
 
 /** A numeric field of the surrounding LiveFormProvider. Its text shrinks to fit. */
 export function NumberField({
@@ -108,7 +108,7 @@ export function NumberField({
       error={onErrorChange ? undefined : error}
       isInvalid={error !== undefined}
       accessibilityHint={error ?? [unit, fieldProps.hint].filter(Boolean).join('. ')}
-      readOnly={isLocked}
+      editable={!isLocked}
       keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       autoComplete="off"
       autoCorrect={false}

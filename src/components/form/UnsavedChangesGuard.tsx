@@ -8,16 +8,16 @@ import { Button } from '@/components/Button';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
-  canSave: boolean;
+  canSave?: boolean;
   /** Resolves to false when the write failed. */
-  onSave: () => Promise<boolean>;
+  onSave?: () => Promise<boolean>;
   onDiscard?: () => void;
 }
 
 /** Asks whether to save or discard changes before the screen is removed. */
 export function UnsavedChangesGuard({
   hasChanges,
-  canSave,
+  canSave = false,
   onSave,
   onDiscard,
 }: UnsavedChangesGuardProps): ReactElement {
@@ -41,7 +41,7 @@ export function UnsavedChangesGuard({
   }
 
   async function saveChanges(): Promise<void> {
-    if (await onSave()) setIsVisible(false);
+    if (await onSave?.()) setIsVisible(false);
     else cancelNavigation();
   }
 

@@ -42,7 +42,7 @@ export function HomeAssumptionFields({ home }: { home: Place }): ReactElement {
         name="priceFactor"
         minLabel="Prices, lowest"
         maxLabel="Prices, highest"
-        unit="× national"
+        unit="times"
         hint={`Prices in ${home.name}, where 1 is the national average.`}
       />
       <RangeField

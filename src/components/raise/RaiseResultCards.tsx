@@ -43,10 +43,7 @@ interface RaiseResultCardsProps {
   currency: string;
 }
 
-export const RaiseResultCards = memo(function RaiseResultCards({
-  terms,
-  currency,
-}: RaiseResultCardsProps): ReactElement {
+export function RaiseResultCards({ terms, currency }: RaiseResultCardsProps): ReactElement {
   const formatter = useFormatter();
   const result = calculateRaiseResult(createRaiseInput(terms));
   const verdict = describeRaiseVerdict(result);
@@ -76,7 +73,7 @@ export const RaiseResultCards = memo(function RaiseResultCards({
       <AssumptionList assumptions={listRaiseAssumptions(terms, formatter)} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   verdict: { gap: spacing.extraSmall },

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -20,7 +20,7 @@ interface RaiseResultSectionProps {
 }
 
 function MissingResult({ form }: Pick<RaiseResultSectionProps, 'form'>): ReactElement {
-  const nextStep = useDeferredValue(useNextStep(form, RAISE_FIELD_NAMES));
+  const nextStep = useNextStep(form, RAISE_FIELD_NAMES);
   return (
     <EmptyState
       illustration={<DialIcon isOutline size={64} />}
@@ -31,8 +31,7 @@ function MissingResult({ form }: Pick<RaiseResultSectionProps, 'form'>): ReactEl
 }
 
 function LiveResult({ form, currency }: RaiseResultSectionProps): ReactElement {
-  // The field and the summary bar render first; the cards follow without delaying the next key.
-  const terms = useDeferredValue(useParsedValues(form));
+  const terms = useParsedValues(form);
   return terms ? (
     <RaiseResultCards terms={terms} currency={currency} />
   ) : (

@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FormScreen } from '@/components/FormScreen';
+import { TextField } from '@/components/TextField';
+import { Touchable } from '@/components/Touchable';
+
+import { openRaiseTest } from './openRaiseTest';
+import { advanceTimers, fillField } from '../support/renderApp';
+
+// Each mock calls the real component, and so records its renders.
+jest.mock('@/components/FormScreen', () => ({
+  FormScreen: jest.fn(jest.requireActual('@/components/FormScreen').FormScreen),
+}));
+jest.mock('@/components/TextField', () => ({
+  TextField: jest.fn(jest.requireActual('@/components/TextField').TextField),
+}));
+jest.mock('@/components/Touchable', () => ({
+  Touchable: jest.fn(jest.requireActual('@/components/Touchable').Touchable),
+}));
+
+test.each([
+  ['Income with raise', '56000', 'Headline: +12%'],
+  ['Weekly hours with raise', '45', 'Time a year: +240 h'],
+])('a keystroke in "%s" re-renders only that field and the result', async (label, text, figure) => {
+  await openRaiseTest();
+  await fillField('Income with raise', '5600');
+  jest.clearAllMocks();
+
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTimers();
+
+  expect(screen.getByLabelText(figure)).toBeVisible();
+  expect(jest.mocked(TextField).mock.calls.map(([props]) => props.label)).toEqual([label]);
+  expect(Touchable).not.toHaveBeenCalled();
+  expect(FormScreen).not.toHaveBeenCalled();
+});
