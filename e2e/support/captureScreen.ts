@@ -16,7 +16,7 @@ async function resizeViewport(page: Page, width: number, height: number) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-/** Makes the viewport tall enough to show scrolling content, up to four screens of it. */
+/** Makes the viewport tall enough to show scrolling content, up to six screens of it. */
 async function extendViewport(page: Page, { width, height }: Phone) {
   const overflowHeight = await page.evaluate(() => {
     const root = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document;
@@ -25,7 +25,7 @@ async function extendViewport(page: Page, { width, height }: Phone) {
       .map((element) => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...overflowHeights);
   });
-  await resizeViewport(page, width, Math.min(height + overflowHeight, 4 * MEDIUM_PHONE.height));
+  await resizeViewport(page, width, Math.min(height + overflowHeight, 6 * MEDIUM_PHONE.height));
 }
 
 /**
