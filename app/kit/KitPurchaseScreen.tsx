@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Equal from 'lucide-react-native/icons/equal';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { calculateAnnualHours } from '@/calculations/job';
 import { DialIcon } from '@/components/artwork/DialIcon';
@@ -15,8 +15,9 @@ import { KitPurchaseHero } from '@/components/purchase/KitPurchaseHero';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { useFormatter } from '@/hooks/useFormatter';
+import { isKitEligible } from '@/services/purchases/purchaseKit';
 import { useDecision } from '@/store/decisionStore';
-import { useKit } from '@/store/kitStore';
+import { useIsPurchasePending, useKit } from '@/store/kitStore';
 import { describeRaiseTerms } from '@/text/decisionSummary';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -24,6 +25,8 @@ export function KitPurchaseScreen({ navigation, route }: ScreenProps<'KitPurchas
   const { decisionId } = route.params;
   const decision = useDecision(decisionId);
   const hasKit = useKit(decisionId) !== undefined;
+  const isPending = useIsPurchasePending(decisionId);
+  const [wasOpenedPending] = useState(isPending);
   const isFocused = useIsFocused();
   const formatter = useFormatter();
 
@@ -34,7 +37,7 @@ export function KitPurchaseScreen({ navigation, route }: ScreenProps<'KitPurchas
 
   const header = <StackHeader title="Decision Kit" action={<HideAmountsButton />} />;
 
-  if (decision === undefined || decision.type === 'offer' || decision.terms === null) {
+  if (!isKitEligible(decision)) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -49,6 +52,8 @@ export function KitPurchaseScreen({ navigation, route }: ScreenProps<'KitPurchas
   }
 
   const { name, terms, currency } = decision;
+  // A user who returns to a pending purchase sees its status without scrolling.
+  const isDescriptionVisible = !(wasOpenedPending && isPending);
   const isTimeUnchanged =
     calculateAnnualHours(terms.newJob) === calculateAnnualHours(terms.currentJob);
 
@@ -58,16 +63,20 @@ export function KitPurchaseScreen({ navigation, route }: ScreenProps<'KitPurchas
         decisionName={name}
         decisionSummary={describeRaiseTerms(terms, currency, formatter)}
       />
-      <KitContents />
-      {isTimeUnchanged && (
-        <Banner
-          tone="info"
-          icon={Equal}
-          title="Your threshold will equal today’s pay"
-          message="Your work and commute time stay the same. The kit also shows the pay that keeps up with inflation."
-        />
+      {isDescriptionVisible && (
+        <>
+          <KitContents />
+          {isTimeUnchanged && (
+            <Banner
+              tone="info"
+              icon={Equal}
+              title="Your threshold will equal today’s pay"
+              message="Your work and commute time stay the same. The kit also shows the pay that keeps up with inflation."
+            />
+          )}
+          <KitDisclaimers />
+        </>
       )}
-      <KitDisclaimers />
       <Checkout decisionId={decisionId} />
     </Screen>
   );

@@ -42,6 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <Screen header={<StackHeader title="Settings" />}>
       <AccountCard />
       <DuplicatePurchaseNotice />
+      <AccountSection />
       <Section title="Your view">
         <RowCard>
           <ListRow
@@ -52,7 +53,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </RowCard>
       </Section>
-      <AccountSection />
       <Section title="Privacy and method">
         <RowCard>
           <SwitchRow

@@ -51,6 +51,7 @@ export function DevControls({ billing, onActionComplete }: DevControlsProps): Re
         variant="secondary"
         label={label}
         onPress={() => void runAction().then(onActionComplete)}
+        style={styles.action}
       />
     );
   }
@@ -85,5 +86,6 @@ export function DevControls({ billing, onActionComplete }: DevControlsProps): Re
 
 const styles = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  action: { flexGrow: 1, minWidth: '40%' },
   buttonRow: { rowGap: spacing.small },
 });

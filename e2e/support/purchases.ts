@@ -6,7 +6,8 @@ import { createPurchaseApi } from '@/services/api/purchaseApi';
 import { sendHttpRequest } from '@/services/api/sendRequest';
 
 import { API_URL } from './addresses';
-import { getButton, getText, openApp, openTab } from './app';
+import { getButton, getText, openApp } from './app';
+import { openDecision } from './raise';
 import type { DevSettings } from '../../dev/devSettings';
 import { DEV_STORAGE_KEYS } from '../../dev/storageKeys';
 import { buildProfile, buildRaiseDecision } from '../../test/support/factories';
@@ -42,8 +43,7 @@ export async function presetDevSettings(page: Page, settings: Partial<DevSetting
 /** Launches the app, signed out, with the saved `decision`, and opens its Kit Purchase. */
 export async function openKitPurchase(page: Page, decision = buildRaiseDecision()) {
   await openApp(page, { profile: buildProfile(), decisions: [decision] });
-  await openTab(page, 'Decide');
-  await getText(page, decision.name).click();
+  await openDecision(page, decision.name);
   await getButton(page, 'Buy kit').click();
   await expect(getText(page, 'One kit, one decision')).toBeVisible();
 }

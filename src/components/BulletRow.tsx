@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ColorName } from '@/theme';
+import { type ColorName, typography } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, getMaxFontScale } from './AppText';
 import { Icon } from './Icon';
 
 interface BulletRowProps {
@@ -21,9 +21,11 @@ export function BulletRow({
   color = 'textSecondary',
   children,
 }: BulletRowProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('bodyCompact'));
+
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: typography.bodyCompact.lineHeight * fontScale }]}>
         <Icon icon={icon} color={iconColor} size={16} />
       </View>
       <AppText variant="bodyCompact" color={color} style={styles.text}>
@@ -35,6 +37,6 @@ export function BulletRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

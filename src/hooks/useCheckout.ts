@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { usePurchaseManager } from '@/providers/purchaseManagerContext';
 import { useServices } from '@/providers/servicesContext';
+import { hasErrorCode } from '@/services/api/apiError';
 import { classifyDeliveryError } from '@/services/purchases/unfinishedPurchase';
 import { useIsPurchasePending } from '@/store/kitStore';
 import { playHaptic } from '@/utils/haptics';
@@ -59,7 +60,10 @@ export function useCheckout(decisionId: string): CheckoutControls {
     if (!isOnline) return { status: 'offline' };
     if (price === undefined) return { status: priceQuery.isError ? 'storeFailed' : 'loading' };
     if (price === null) return { status: 'unavailable' };
-    if (error !== null) return { status: 'failed', price, error };
+    // The sign-in buttons explain a 401, which no longer applies after the next sign-in.
+    if (error !== null && !hasErrorCode(error, 'unauthorized')) {
+      return { status: 'failed', price, error };
+    }
     return { status: purchase.data === 'cancelled' ? 'cancelled' : 'ready', price };
   }
 

@@ -64,7 +64,7 @@ const TEXT_BY_ERROR_CODE: Record<ApiErrorCode, ErrorText> = {
     'Use Restore purchases to bring it to this phone.',
   ),
   duplicate_purchase: buildRefusal(
-    'This kit was paid for twice',
+    'You paid twice for one kit',
     'One payment is enough. Ask the store to refund the second one.',
   ),
   purchase_claimed: buildRefusal(

@@ -1,5 +1,7 @@
 import { findKit, isPurchasePending, kitStore } from '@/store/kitStore';
 
+import { buildRaiseDecision } from '../support/factories';
+import { buildOfferDecision } from '../support/placeFactories';
 import {
   buildRecordedPurchase,
   createBuyerServices,
@@ -113,3 +115,14 @@ test.each([
     expect(isPurchasePending(DECISION.id)).toBe(expected);
   },
 );
+
+test.each([
+  ['an offer', buildOfferDecision()],
+  ['a draft', buildRaiseDecision({ terms: null })],
+])('no payment starts for %s', async (_name, decision) => {
+  const services = createBuyerServices();
+  const manager = await startPurchaseManager(services, [decision]);
+
+  await expect(manager.buyKit(decision.id)).rejects.toThrow('not a saved raise or promotion');
+  expect(services.billing.buyKit).not.toHaveBeenCalled();
+});

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { saveDecision } from '@/store/decisionStore';
 import { loadStoredData } from '@/store/localData';
 import { profileStore } from '@/store/profileStore';
+import type { Decision } from '@/types/decision';
 
 import { createSignedInSessionStore } from './account';
 import { createTestServices } from './createTestServices';
@@ -48,7 +49,7 @@ export async function restartPurchaseManager(services: Services) {
   return createPurchaseManager(services);
 }
 
-export async function startPurchaseManager(services: Services, decisions = [DECISION]) {
+export async function startPurchaseManager(services: Services, decisions: Decision[] = [DECISION]) {
   const purchaseManager = await restartPurchaseManager(services);
   await profileStore.saveState({ profile: buildProfile() });
   for (const decision of decisions) await saveDecision(decision);

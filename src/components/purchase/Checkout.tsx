@@ -46,7 +46,7 @@ function CheckoutAction({
     return (
       <>
         <AppText variant="bodyCompact" color="textSecondary">
-          Sign in first, so that your kit can be restored. We store no name or email.
+          Sign in to buy, so that your kit can be restored. We store no name or email.
         </AppText>
         <SignInButtons />
       </>

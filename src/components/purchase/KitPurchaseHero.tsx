@@ -2,6 +2,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 import { AppText } from '../AppText';
@@ -18,6 +19,8 @@ export function KitPurchaseHero({
   decisionName,
   decisionSummary,
 }: KitPurchaseHeroProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card tone="accent" style={styles.card}>
       <View style={styles.dial}>
@@ -37,11 +40,11 @@ export function KitPurchaseHero({
             This kit is for
           </AppText>
           <AppText variant="subheading">{decisionName}</AppText>
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.6}>
             {decisionSummary}
           </AppText>
         </View>
-        <Icon icon={Link2} color="accent" />
+        {!isLargeText && <Icon icon={Link2} color="accent" />}
       </CardInset>
     </Card>
   );

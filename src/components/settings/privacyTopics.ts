@@ -30,7 +30,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
       {
         icon: CloudOff,
         title: 'Not in your backups',
-        message: 'They are left out of iCloud and Google backups, so a backup cannot bring them back.',
+        message: 'iCloud and Google backups leave them out, and so cannot bring them back.',
       },
       {
         icon: Share,

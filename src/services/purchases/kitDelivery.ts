@@ -63,5 +63,10 @@ export async function deliverUnfinishedPurchases(
 
   context.assertSignedIn();
   await reconcilePendingDecisions(remainingPurchases);
+
+  // The kit of a duplicate was bought on another phone, and may not be on this one yet.
+  for (const { decisionId, status } of remainingPurchases) {
+    if (status === 'duplicate') await downloadKits(context, decisionId);
+  }
   return remainingPurchases;
 }

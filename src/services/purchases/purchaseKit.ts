@@ -1,4 +1,6 @@
+import { decisionStore } from '@/store/decisionStore';
 import { findKit, isPurchasePending } from '@/store/kitStore';
+import type { Decision, RaiseDecision, RaiseTerms } from '@/types/decision';
 
 import {
   deliverKit,
@@ -10,6 +12,12 @@ import { addApprovalDeadline, addPendingDecision } from './pendingDecisions';
 import { hasErrorCode } from '../api/apiError';
 
 export type PurchaseOutcome = 'delivered' | 'pending' | 'cancelled';
+
+export function isKitEligible(
+  decision: Decision | undefined,
+): decision is RaiseDecision & { terms: RaiseTerms } {
+  return decision !== undefined && decision.type !== 'offer' && decision.terms !== null;
+}
 
 async function payForKit(context: PurchaseContext, decisionId: string): Promise<PurchaseOutcome> {
   const payment = await context.billing.buyKit(decisionId);
@@ -29,6 +37,10 @@ export async function purchaseKit(
   context: PurchaseContext,
   decisionId: string,
 ): Promise<PurchaseOutcome> {
+  if (!isKitEligible(decisionStore.getState().decisions.find(({ id }) => id === decisionId))) {
+    throw new Error(`decisionId=${decisionId} is not a saved raise or promotion`);
+  }
+
   await deliverUnfinishedPurchases(context);
   if (findKit(decisionId) !== undefined) return 'delivered';
   if (isPurchasePending(decisionId)) return 'pending';

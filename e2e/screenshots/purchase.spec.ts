@@ -1,0 +1,77 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import {
+  buildJobTerms,
+  buildPay,
+  buildRaiseDecision,
+  buildRaiseTerms,
+} from '../../test/support/factories';
+import { signIn } from '../support/account';
+import { getButton, getText } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { BUY_LABEL, openKitPurchase, presetDevSettings, PURCHASES_URL } from '../support/purchases';
+import { openDecision } from '../support/raise';
+
+async function captureCheckout(page: Page, name: string, expectedText: string) {
+  await expect(getText(page, expectedText)).toBeVisible();
+  await captureScreen(page, `purchase-${name}`);
+}
+
+async function startPurchase(page: Page) {
+  await openKitPurchase(page);
+  await signIn(page);
+  await getButton(page, BUY_LABEL).click();
+}
+
+test('before a payment', async ({ page, context }) => {
+  await openKitPurchase(page);
+  await captureScreen(page, 'purchase-signed-out');
+
+  await signIn(page);
+  await captureCheckout(page, 'price', BUY_LABEL);
+
+  await getButton(page, 'Hide amounts').click();
+  await context.setOffline(true);
+  await captureCheckout(page, 'offline-amounts-hidden', 'Offline — try again later');
+});
+
+test('unavailable, with long values and unchanged time', async ({ page }) => {
+  await presetDevSettings(page, { purchaseOutcome: 'unavailable' });
+  const terms = buildRaiseTerms({
+    currentJob: buildJobTerms({ pay: buildPay(888_888_888_888) }),
+    newJob: buildJobTerms({ pay: buildPay(999_999_999_999) }),
+  });
+  const name = 'Promotion to regional head of customer operations in Jakarta';
+  await openKitPurchase(page, buildRaiseDecision({ name, currency: 'IDR', terms }));
+  await captureCheckout(page, 'unavailable-long', 'Not available in your region.');
+});
+
+for (const [purchaseOutcome, expectedText] of [
+  ['pending', 'Waiting for approval'],
+  ['cancel', 'Purchase cancelled'],
+  ['error', 'The purchase did not go through'],
+  ['refused', 'The purchase was refused'],
+] as const) {
+  test(`outcome ${purchaseOutcome}`, async ({ page }) => {
+    await presetDevSettings(page, { purchaseOutcome });
+    await startPurchase(page);
+    await captureCheckout(page, purchaseOutcome, expectedText);
+  });
+}
+
+test('in progress, then timed out', async ({ page }) => {
+  await page.route(PURCHASES_URL, () => undefined);
+  await startPurchase(page);
+  await captureCheckout(page, 'in-progress', 'Completing your purchase…');
+  await captureCheckout(page, 'delayed', 'Your payment is safe');
+});
+
+test('returning to a pending purchase', async ({ page }) => {
+  await presetDevSettings(page, { purchaseOutcome: 'pending' });
+  await startPurchase(page);
+  await expect(getText(page, 'Waiting for approval')).toBeVisible();
+
+  await page.reload();
+  await openDecision(page, 'Team lead raise');
+  await captureCheckout(page, 'pending-reopened', 'Waiting for approval');
+});
