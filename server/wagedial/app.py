@@ -1,5 +1,6 @@
 """Assembles the ASGI application from the dependencies that an entry point passes in."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -39,6 +40,7 @@ def create_app(
         identity_hash_key=settings.identity_hash_secret.get_secret_value().encode(),
         create_db_session=create_session_factory(engine, socket_server),
         autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+        admission_semaphore=asyncio.Semaphore(settings.database_pool_size),
     )
 
     @asynccontextmanager

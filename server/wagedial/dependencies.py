@@ -1,5 +1,6 @@
 """What create_app makes available to routes and socket handlers."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
@@ -26,6 +27,9 @@ class AppContext:
     create_db_session: async_sessionmaker[PublishingSession]
     # For a single statement: saves the BEGIN and ROLLBACK round trips.
     autocommit_engine: AsyncEngine
+    # Admits requests to the pool in arrival order. The pool alone lets a new request overtake
+    # waiting ones, which under load then exceed the app's timeout.
+    admission_semaphore: asyncio.Semaphore
 
 
 async def get_context(request: Request) -> AppContext:

@@ -1,5 +1,6 @@
 """The one authentication check, shared by HTTP requests, socket handshakes and socket events."""
 
+import asyncio
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -10,6 +11,9 @@ from wagedial.auth.errors import UnauthorizedError
 from wagedial.auth.models import AuthSession
 from wagedial.auth.tokens import decode_session_token
 from wagedial.dependencies import AppContext
+
+# Equals the pool's own timeout. Without it, requests would accumulate for a whole database outage.
+ADMISSION_TIMEOUT_SECONDS = 30
 
 # Built once, because every request executes it.
 SELECT_SESSION_ACCOUNT = (
@@ -29,7 +33,11 @@ async def authenticate_caller(context: AppContext, session_token: str) -> Caller
     claims = decode_session_token(session_token, context.session_token_key)
     context.burst_limiter.count_account_request(claims.user_id)
     # Every request runs this, so it avoids the CPU time of creating an ORM session.
-    async with context.autocommit_engine.connect() as connection:
+    async with (
+        asyncio.timeout(ADMISSION_TIMEOUT_SECONDS),
+        context.admission_semaphore,
+        context.autocommit_engine.connect() as connection,
+    ):
         rows = await connection.execute(SELECT_SESSION_ACCOUNT, {"session_id": claims.session_id})
     account_row = rows.one_or_none()
     if account_row is None:
