@@ -1,7 +1,7 @@
 import type { ApiSchemas } from './api/sendRequest';
 import type { StorePurchase } from '../../modules/store-billing';
 
-export type PaymentResult =
+type PaymentResult =
   { status: 'purchased'; purchaseId: string } | { status: 'pending' } | { status: 'cancelled' };
 
 /** The phone's app store. Each call rejects when the store fails. */

@@ -1,6 +1,6 @@
 import { ApiError, type ApiErrorCode } from '@/services/api/apiError';
 
-export interface ErrorText {
+interface ErrorText {
   kind: 'offline' | 'limit' | 'refusal' | 'failure';
   title: string;
   message: string;

@@ -14,7 +14,7 @@ interface ApiResult<Data> {
   response: Response;
 }
 
-export type ApiRequest<Data> = (client: Client<paths>) => Promise<ApiResult<Data>>;
+type ApiRequest<Data> = (client: Client<paths>) => Promise<ApiResult<Data>>;
 
 /** Resolves to the response body, or rejects with an ApiError. */
 export type SendRequest = <Data>(request: ApiRequest<Data>) => Promise<Data>;
