@@ -1,13 +1,16 @@
 import { test } from '@playwright/test';
 
+import { formatRaiseValues } from '@/forms/raiseForm';
+
 import {
   buildIncome,
   buildKit,
   buildPay,
   buildProfile,
   buildRaiseDecision,
+  buildRaiseTerms,
 } from '../../test/support/factories';
-import { getButton, openApp } from '../support/app';
+import { getButton, getText, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { fillFields, openDecision, openRaiseTest } from '../support/raise';
 
@@ -29,6 +32,7 @@ test('a new raise', async ({ page }) => {
     'Weekly hours with raise': '45',
     'Income with raise': '55000',
   });
+  await getText(page, 'More pay, less for each hour').waitFor();
   await captureScreen(page, 'raise-filled');
 
   await getButton(page, 'Save as decision').click();
@@ -37,6 +41,7 @@ test('a new raise', async ({ page }) => {
   await getButton(page, 'Close').waitFor({ state: 'hidden' });
 
   await fillFields(page, { 'Weekly hours with raise': '101', 'Income with raise': '55.000' });
+  await getText(page, 'No result yet').waitFor();
   await captureScreen(page, 'raise-invalid');
 });
 
@@ -49,6 +54,7 @@ test('long monthly amounts', async ({ page }) => {
   });
   await openRaiseTest(page);
   await page.getByRole('radio', { name: '+10%' }).click();
+  await getText(page, 'More pay, more for each hour').waitFor();
   await captureScreen(page, 'raise-long-values');
 
   await getButton(page, 'Hide amounts').click();
@@ -58,8 +64,10 @@ test('long monthly amounts', async ({ page }) => {
   await captureScreen(page, 'raise-pay-period');
 });
 
-test('a kit whose today side is locked', async ({ page }) => {
-  const decision = buildRaiseDecision();
+test('unsaved edits of a kit whose today side is locked', async ({ page }) => {
+  const context = { locale: { languageTag: 'en-US', decimalSeparator: '.' }, currency: 'USD' };
+  const draftValues = formatRaiseValues(buildRaiseTerms({ inflation: 0.12 }), context);
+  const decision = buildRaiseDecision({ draftValues });
   const kit = buildKit(decision.id, { figuresBoundAt: '2026-01-01T00:00:00.000Z' });
   await openApp(page, { profile: buildProfile(), decisions: [decision], kits: [kit] });
   await openDecision(page, decision.name);

@@ -6,6 +6,7 @@ import type { RangeValues } from '@/types/formValues';
 import type { NumberLocale } from '@/types/numberLocale';
 import { formatDecimalInput } from '@/utils/formatDecimalInput';
 import { type DecimalInputError, parseDecimalInput } from '@/utils/parseDecimalInput';
+import { roundNumber } from '@/utils/rounding';
 
 import type { NumberRule } from './limits';
 
@@ -38,7 +39,12 @@ function describeError(error: DecimalInputError, rule: NumberRule, locale: Numbe
     case 'ambiguous': {
       const groupedText = formatDecimalInput(error.groupedValue, locale);
       const decimalText = formatDecimalInput(error.decimalValue, locale);
-      return `Is that ${groupedText} or ${decimalText}? Type the one you mean.`;
+      const isDecimalValid =
+        roundNumber(error.decimalValue, rule.maxFractionDigits) === error.decimalValue;
+      const instruction = isDecimalValid
+        ? 'Type the one you mean.'
+        : describeFractionLimit(rule.maxFractionDigits);
+      return `Is that ${groupedText} or ${decimalText}? ${instruction}`;
     }
   }
 }

@@ -3,6 +3,8 @@ import type { RaiseTerms } from '@/types/decision';
 import type { WorkSchedule } from '@/types/job';
 import type { Formatter } from '@/utils/formatter';
 
+import { formatCount } from './count';
+
 export const RAISE_OMISSIONS = 'Left out: overtime premiums, pension, fares and childcare.';
 
 export interface Assumption {
@@ -14,7 +16,7 @@ export function describeCommute(schedule: WorkSchedule, formatter: Formatter): s
   const dayCount = countCommuteDays(schedule);
   if (dayCount === 0 || schedule.commuteMinDaily === 0) return 'None';
   const minutes = formatter.formatNumber(schedule.commuteMinDaily, 1);
-  return `${minutes} min × ${formatter.formatNumber(dayCount)} ${dayCount === 1 ? 'day' : 'days'}`;
+  return `${minutes} min × ${formatCount(dayCount, 'day')}`;
 }
 
 function listCommutes({ currentJob, newJob }: RaiseTerms, formatter: Formatter): Assumption[] {

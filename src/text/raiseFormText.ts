@@ -21,7 +21,7 @@ export function describeRateDefaults(profile: Profile, formatter: Formatter): st
   const { name, inflation } = getPlace(profile.homePlaceId).country;
   const assumedRate = formatter.formatPercent(ASSUMED_TAX_RATE);
   const sentences = [
-    `Inflation was ${formatter.formatPercent(inflation.rate, 2)} in ${inflation.year} (${name}).`,
+    `Latest inflation, ${name}: ${formatter.formatPercent(inflation.rate, 2)} (${inflation.year}).`,
     getKnownTaxRate(profile) === null &&
       `Tax starts at an assumed ${assumedRate}, which cancels out of the percentages.`,
     'Tax on extra pay is usually higher than your overall tax rate.',

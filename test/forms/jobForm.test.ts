@@ -19,6 +19,7 @@ test.each([
   ['100,000,001', 'Enter an amount from 0.01 to 100,000,000.'],
   ['60k', 'Enter one number, in digits only.'],
   ['6,00,00', 'Check the separators, or leave them out.'],
+  ['60.125', 'Is that 60,125 or 60.125? Use at most 2 decimal places.'],
   ['60000.123', 'Use at most 2 decimal places.'],
 ])('the amount %s gives: %s', (amount, message) => {
   expect(getErrors({ pay: buildPayValues(amount) })).toEqual({ 'pay.amount': message });

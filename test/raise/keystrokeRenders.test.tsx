@@ -34,3 +34,16 @@ test.each([
   expect(Touchable).not.toHaveBeenCalled();
   expect(FormScreen).not.toHaveBeenCalled();
 });
+
+test('the summary follows each keystroke, and the cards follow a pause', async () => {
+  await openRaiseTest();
+  await fillField('Income with raise', '55000');
+
+  fireEvent.changeText(screen.getByLabelText('Income with raise'), '56000');
+  await advanceTimers(0);
+  expect(screen.getByLabelText('Headline: +12%')).toBeVisible();
+  expect(screen.getByText(/A headline of \+10%/)).toBeVisible();
+
+  await advanceTimers(400);
+  expect(screen.getByText(/A headline of \+12%/)).toBeVisible();
+});

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -54,11 +53,7 @@ export function SaveIncomeButton({ form }: SaveIncomeButtonProps): ReactElement 
         isDisabled={nextStep !== null}
         onPress={() => void saveIncome().then(setIsFinished)}
       />
-      {nextStep === null ? (
-        <Footnote icon={Lock}>Your income never leaves this phone.</Footnote>
-      ) : (
-        <Footnote>{nextStep} to save.</Footnote>
-      )}
+      {nextStep !== null && <Footnote>{nextStep} to save.</Footnote>}
       <UnsavedChangesGuard
         hasChanges={isDirty && !isFinished}
         canSave={nextStep === null}

@@ -1,5 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -22,22 +22,6 @@ function getTone({ lifeHourChange, realLifeHourChange }: RaiseResult): Tone {
     : 'neutral';
 }
 
-const CardHeading = memo(function CardHeading({ tone }: { tone: Tone }): ReactElement {
-  return (
-    <SplitRow>
-      <AppText role="heading" variant="overline" color={tones[tone].foreground}>
-        Life-Hour
-      </AppText>
-      <AppText variant="caption" color="textMuted">
-        Take-home per hour of work and travel
-      </AppText>
-    </SplitRow>
-  );
-});
-
-// React skips a constant element when the card re-renders for a keystroke.
-const ARROW_ICON = <Icon icon={ArrowRight} color="textMuted" />;
-
 interface LifeHourChangeCardProps {
   result: RaiseResult;
   currency: string;
@@ -52,7 +36,14 @@ export function LifeHourChangeCard({ result, currency }: LifeHourChangeCardProps
 
   return (
     <Card tone={tone}>
-      <CardHeading tone={tone} />
+      <SplitRow>
+        <AppText role="heading" variant="overline" color={tones[tone].foreground}>
+          Life-Hour
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          Take-home per hour of work and travel
+        </AppText>
+      </SplitRow>
       <View
         accessible
         role="summary"
@@ -62,7 +53,7 @@ export function LifeHourChangeCard({ result, currency }: LifeHourChangeCardProps
         <FittedText variant="title" color="textSecondary" align="center" style={styles.figure}>
           {before}
         </FittedText>
-        {ARROW_ICON}
+        <Icon icon={ArrowRight} color="textMuted" />
         <FittedText variant="title" align="center" style={styles.figure}>
           {after}
         </FittedText>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculateRaiseResult, createRaiseInput } from '@/calculations/raise';
@@ -10,33 +10,13 @@ import { Footnote } from '@/components/Footnote';
 import { MetricRow } from '@/components/MetricRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
-import { type Assumption, listRaiseAssumptions, RAISE_OMISSIONS } from '@/text/raiseAssumptions';
+import { listRaiseAssumptions, RAISE_OMISSIONS } from '@/text/raiseAssumptions';
 import { describeRaiseVerdict, explainRaiseResult, listPayChanges } from '@/text/raiseResult';
 import { spacing } from '@/theme';
 import type { RaiseTerms } from '@/types/decision';
-import { isDeepEqual } from '@/utils/isDeepEqual';
 
 import { LifeHourChangeCard } from './LifeHourChangeCard';
-
-// Most keystrokes change no assumption.
-const AssumptionList = memo(function AssumptionList({
-  assumptions,
-}: {
-  assumptions: Assumption[];
-}): ReactElement {
-  return (
-    <Section title="Assumptions">
-      <RowGroup>
-        {assumptions.map((assumption) => (
-          <MetricRow key={assumption.label} {...assumption} />
-        ))}
-      </RowGroup>
-      <Footnote align="left">{RAISE_OMISSIONS}</Footnote>
-    </Section>
-  );
-}, isDeepEqual);
 
 interface RaiseResultCardsProps {
   terms: RaiseTerms;
@@ -46,15 +26,13 @@ interface RaiseResultCardsProps {
 export function RaiseResultCards({ terms, currency }: RaiseResultCardsProps): ReactElement {
   const formatter = useFormatter();
   const result = calculateRaiseResult(createRaiseInput(terms));
-  const verdict = describeRaiseVerdict(result);
-  useAnnouncement(`${verdict}. Real Raise ${formatter.formatPercentChange(result.realRaise)}.`);
 
   return (
     <>
       <Card>
         <View style={styles.verdict}>
           <AppText role="heading" variant="heading">
-            {verdict}
+            {describeRaiseVerdict(result)}
           </AppText>
           <EmphasizedText variant="bodyCompact">
             {explainRaiseResult(result, formatter)}
@@ -70,7 +48,14 @@ export function RaiseResultCards({ terms, currency }: RaiseResultCardsProps): Re
         </CardInset>
       </Card>
       <LifeHourChangeCard result={result} currency={currency} />
-      <AssumptionList assumptions={listRaiseAssumptions(terms, formatter)} />
+      <Section title="Assumptions">
+        <RowGroup>
+          {listRaiseAssumptions(terms, formatter).map((assumption) => (
+            <MetricRow key={assumption.label} {...assumption} />
+          ))}
+        </RowGroup>
+        <Footnote align="left">{RAISE_OMISSIONS}</Footnote>
+      </Section>
     </>
   );
 }

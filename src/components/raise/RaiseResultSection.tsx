@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { DialIcon } from '@/components/artwork/DialIcon';
 import { EmptyState } from '@/components/EmptyState';
 import { Section } from '@/components/Section';
+import { useDebouncedForm } from '@/hooks/useDebouncedForm';
 import { type LiveForm, useParsedValues } from '@/hooks/useLiveForm';
 import { useNextStep } from '@/hooks/useNextStep';
 import { RAISE_FIELD_NAMES } from '@/text/raiseFormText';
@@ -19,23 +20,18 @@ interface RaiseResultSectionProps {
   currency: string;
 }
 
-function MissingResult({ form }: Pick<RaiseResultSectionProps, 'form'>): ReactElement {
-  const nextStep = useNextStep(form, RAISE_FIELD_NAMES);
+function LiveResult({ form, currency }: RaiseResultSectionProps): ReactElement {
+  const debouncedForm = useDebouncedForm(form);
+  const terms = useParsedValues(debouncedForm);
+  const nextStep = useNextStep(debouncedForm, RAISE_FIELD_NAMES);
+  if (terms) return <RaiseResultCards terms={terms} currency={currency} />;
+
   return (
     <EmptyState
       illustration={<DialIcon isOutline size={64} />}
       title="No result yet"
       message={`${nextStep} to see what the raise is worth after prices and hours.`}
     />
-  );
-}
-
-function LiveResult({ form, currency }: RaiseResultSectionProps): ReactElement {
-  const terms = useParsedValues(form);
-  return terms ? (
-    <RaiseResultCards terms={terms} currency={currency} />
-  ) : (
-    <MissingResult form={form} />
   );
 }
 

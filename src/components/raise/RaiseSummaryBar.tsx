@@ -2,15 +2,21 @@ import type { ReactElement } from 'react';
 
 import { calculateRaiseResult, createRaiseInput } from '@/calculations/raise';
 import { SummaryBar, SummaryFigure } from '@/components/decision/SummaryBar';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type ParseResultStore, useParsedValues } from '@/hooks/useLiveForm';
 import { getChangeColor } from '@/text/change';
+import { describeRaiseVerdict } from '@/text/raiseResult';
 import type { RaiseTerms } from '@/types/decision';
 
 export function RaiseSummaryBar({ form }: { form: ParseResultStore<RaiseTerms> }): ReactElement {
   const { formatPercentChange, formatHoursChange } = useFormatter();
   const terms = useParsedValues(form);
   const result = terms ? calculateRaiseResult(createRaiseInput(terms)) : undefined;
+  useAnnouncement(
+    result &&
+      `${describeRaiseVerdict(result)}. Real Raise ${formatPercentChange(result.realRaise)}.`,
+  );
 
   return (
     <SummaryBar>
