@@ -33,6 +33,7 @@ export function buildScaledTextCss(page: Page, fontScale: number): Promise<strin
     return [...elements]
       .map((element, index) => {
         const scale = getTextScale(element);
+        if (scale === 1) return '';
         const { fontSize, lineHeight } = getComputedStyle(element);
         element.dataset.textIndex = String(index);
         return `[data-text-index="${index}"] {
