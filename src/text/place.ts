@@ -6,6 +6,8 @@ import type { Formatter } from '@/utils/formatter';
 export const PRICE_FRACTION_DIGITS = 2;
 const EXCHANGE_RATE_SIGNIFICANT_DIGITS = 4;
 
+export const COVERAGE_LABELS = { profiled: 'profile', unprofiled: 'assumptions only' };
+
 export const NO_PLACE_FOUND_HINT = 'Try its country, or the nearest large city.';
 
 export const WIDENED_RANGE_NOTE =
@@ -17,7 +19,7 @@ export function describePlace({ name, country }: Place): string {
 }
 
 export function describeCoverage(place: Place): string {
-  return place.profile ? 'profile' : 'assumptions only';
+  return place.profile ? COVERAGE_LABELS.profiled : COVERAGE_LABELS.unprofiled;
 }
 
 /** Returns text such as "1 EUR = 1.13 USD (2025 average)". */

@@ -1,25 +1,10 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { buildTicksPath, listAngles } from '@/components/artwork/dialGeometry';
-import { colors, tones } from '@/theme';
+import { colors, fonts, tones, typography } from '@/theme';
 
-const SIZE = 48;
-const VIEW_BOX = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;
-const FACE_RADIUS = 18.5;
-const TICKS_PATH = buildTicksPath(listAngles(15), 21.5, 23.5);
-
-const SealRing = memo(function SealRing({ isLit }: { isLit: boolean }): ReactElement {
-  const stroke = isLit ? colors.accent : colors.borderButton;
-  return (
-    <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
-      <Path d={TICKS_PATH} stroke={stroke} strokeWidth={1.2} strokeLinecap="round" />
-      <Circle r={FACE_RADIUS} stroke={stroke} fill={isLit ? tones.accent.fill : colors.surface} />
-    </Svg>
-  );
-});
+const RING_SIZE = 46;
+const FACE_SIZE = 38;
 
 interface CountrySealProps {
   iso3: string;
@@ -27,24 +12,48 @@ interface CountrySealProps {
   isLit: boolean;
 }
 
-/** A country code inside a small dial. */
+/** A country code inside a small dial. Borders draw it, because an SVG in each row mounts slowly. */
 export function CountrySeal({ iso3, isLit }: CountrySealProps): ReactElement {
   return (
-    <View style={styles.seal}>
-      <SealRing isLit={isLit} />
-      <AppText
-        variant="overline"
-        color={isLit ? 'accent' : 'textSecondary'}
-        maxFontSizeMultiplier={1}
-        style={styles.code}
-      >
-        {iso3}
-      </AppText>
+    <View style={[styles.ring, isLit && styles.litRing]}>
+      <View style={[styles.face, isLit && styles.litFace]}>
+        <Text allowFontScaling={false} style={[styles.code, isLit && styles.litCode]}>
+          {iso3}
+        </Text>
+      </View>
     </View>
   );
 }
 
+const circle = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderColor: colors.borderButton,
+} as const;
+
 const styles = StyleSheet.create({
-  seal: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  code: { letterSpacing: 0 },
+  ring: {
+    ...circle,
+    width: RING_SIZE,
+    height: RING_SIZE,
+    borderRadius: RING_SIZE / 2,
+    borderWidth: 2,
+    borderStyle: 'dotted',
+  },
+  litRing: { borderColor: colors.accentDeep },
+  face: {
+    ...circle,
+    width: FACE_SIZE,
+    height: FACE_SIZE,
+    borderRadius: FACE_SIZE / 2,
+    borderWidth: 1,
+    backgroundColor: colors.surface,
+  },
+  litFace: { borderColor: colors.accent, backgroundColor: tones.accent.fill },
+  code: {
+    fontFamily: fonts.semibold,
+    fontSize: typography.overline.fontSize,
+    color: colors.textSecondary,
+  },
+  litCode: { color: colors.accent },
 });

@@ -1,10 +1,12 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import {
   FlatList,
   Keyboard,
   type ListRenderItemInfo,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
@@ -18,6 +20,10 @@ import { PlaceRow } from './PlaceRow';
 
 /** The narrowest screen, at the default text size, with room for a name beside its badge. */
 const MIN_SINGLE_LINE_WIDTH = 350;
+
+const INITIAL_ROW_COUNT = 8;
+/** In screen heights. A search result renders only the rows in view until the user scrolls it. */
+const WINDOW_SIZES = { searching: 1, browsing: 7 };
 
 const listHeader = (
   <Footnote icon={Info} align="left">
@@ -42,11 +48,18 @@ export function PlaceList({ places, emptyState }: PlaceListProps): ReactElement 
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
 
+  const [browsedPlaces, setBrowsedPlaces] = useState(places);
+  const isScrolled = useRef(false);
   const listRef = useRef<FlatList<Place>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolled.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [places]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    isScrolled.current = nativeEvent.contentOffset.y > 0;
+    if (isScrolled.current) setBrowsedPlaces(places);
+  }
 
   const openPlace = useCallback(
     (placeId: string) => {
@@ -77,7 +90,9 @@ export function PlaceList({ places, emptyState }: PlaceListProps): ReactElement 
       ListHeaderComponent={listHeader}
       ListHeaderComponentStyle={styles.listHeader}
       ListEmptyComponent={emptyState}
-      windowSize={5}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={places === browsedPlaces ? WINDOW_SIZES.browsing : WINDOW_SIZES.searching}
+      onScroll={handleScroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -1,17 +1,13 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { PlaceBadge } from '@/components/place/PlaceBadge';
 import { describeCoverage, describePlace } from '@/text/place';
-import { colors, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 import type { Place } from '@/types/place';
 
 import { CountrySeal } from './CountrySeal';
-
-const chevron = <Icon icon={ChevronRight} color="textMuted" size={18} />;
 
 interface PlaceRowProps {
   place: Place;
@@ -21,7 +17,7 @@ interface PlaceRowProps {
   onPress: (placeId: string) => void;
 }
 
-/** It uses Pressable rather than the animated Touchable, because a search renders many rows. */
+/** A search renders many rows on each keystroke, so a row has no SVG and no animated Touchable. */
 export const PlaceRow = memo(function PlaceRow({
   place,
   isHome,
@@ -44,7 +40,7 @@ export const PlaceRow = memo(function PlaceRow({
         {isStacked && <PlaceBadge place={place} />}
       </View>
       {!isStacked && <PlaceBadge place={place} />}
-      {chevron}
+      <View style={styles.chevron} />
     </Pressable>
   );
 });
@@ -57,6 +53,16 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
+  },
+  chevron: {
+    width: spacing.small,
+    height: spacing.small,
+    marginLeft: 2,
+    marginRight: 6,
+    borderTopWidth: sizes.border,
+    borderRightWidth: sizes.border,
+    borderColor: colors.textMuted,
+    transform: [{ rotate: '45deg' }],
   },
   pressed: { opacity: 0.6 },
   text: { flex: 1, alignItems: 'flex-start', marginLeft: 6 },

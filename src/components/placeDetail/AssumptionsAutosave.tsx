@@ -48,11 +48,6 @@ export function AssumptionsAutosave({
   }
 
   return (
-    <UnsavedChangesGuard
-      hasChanges={hasInvalidEdits}
-      canSave={false}
-      onSave={async () => false}
-      onDiscard={() => void restoreAssumptions()}
-    />
+    <UnsavedChangesGuard hasChanges={hasInvalidEdits} onDiscard={() => void restoreAssumptions()} />
   );
 }
