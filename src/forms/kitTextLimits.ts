@@ -3,7 +3,7 @@ import type { Kit } from '@/types/kit';
 // These three limits are what page two of the PDF holds. Longer text is still saved.
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_PLAN_LENGTH = 800;
-export const MAX_PLAN_LINE_COUNT = 12;
+export const MAX_PLAN_LINE_COUNT = 10;
 /** Android cannot read a stored document above 2 MB, so one paste must not be able to reach that. */
 const MAX_STORED_LENGTH = 10_000;
 

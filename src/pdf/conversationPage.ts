@@ -1,5 +1,9 @@
 import { listPlanSteps } from '@/forms/kitTextLimits';
-import { QUESTION_NUMERALS, selectEvidenceQuestions } from '@/text/kit/evidenceQuestions';
+import {
+  type EvidenceQuestion,
+  QUESTION_NUMERALS,
+  selectEvidenceQuestions,
+} from '@/text/kit/evidenceQuestions';
 import { writeFirstPlan } from '@/text/kit/firstPlan';
 import type { KitContext } from '@/text/kit/kitContext';
 import { describeScenarios, type ScenarioText, SCRIPT_LABELS } from '@/text/kit/scenarios';
@@ -10,6 +14,7 @@ import { html, type Markup, renderEmphasis } from './markup';
 import type { PageLayout } from './pageLayout';
 import {
   LIST_INDENT,
+  LIST_ITEM_GAP,
   QUESTION_HEIGHT,
   SCENARIO_GAP,
   SCENARIO_PADDING,
@@ -17,10 +22,8 @@ import {
   SECTION_TITLE_HEIGHT,
 } from './styles';
 
-// The most height that each section can take, in CSS pixels. The questions take what is left.
-const MAX_SCENARIOS_HEIGHT = 300;
-const MAX_PLAN_HEIGHT = 200;
-const LIST_ITEM_GAP = 5;
+/** The height of a scenario with the longest sentences and amounts, in CSS pixels. */
+const MAX_SCENARIO_HEIGHT = 295;
 const MAX_USER_TEXT_SIZE = 13;
 /** An empty plan is printed as ruled lines to fill in by hand. */
 const BLANK_PLAN_STEPS = ['', '', '', '', ''];
@@ -53,55 +56,48 @@ function renderScenarios(context: KitContext, contentWidth: number): Markup {
   </section>`;
 }
 
-function renderQuestions(
-  context: KitContext,
-  { notes }: Kit,
-  width: number,
-  height: number,
-): Markup {
-  const questions = selectEvidenceQuestions(context.facts, notes);
-  const noteTexts = questions.map(({ id }) => notes[id] ?? '');
-  const notesHeight = height - questions.length * (QUESTION_HEIGHT + LIST_ITEM_GAP);
-  const fontSize = fitFontSize(noteTexts, { width, height: notesHeight }, MAX_USER_TEXT_SIZE);
-  const items = questions.map(
-    ({ id, text }, index) =>
-      html`<li>
-        <span class="numeral">${QUESTION_NUMERALS[index] ?? ''}</span>
-        <h3>${text}</h3>
-        <p class="user-text" dir="auto">${notes[id] ?? ''}</p>
-      </li>`,
-  );
-  return html`<section class="list questions">
-    <h2>Evidence questions</h2>
-    <ol style="font-size: ${fontSize}px">
-      ${items}
-    </ol>
-  </section>`;
+function renderQuestion({ text }: EvidenceQuestion, index: number, note: string): Markup {
+  return html`<li>
+    <span class="numeral">${QUESTION_NUMERALS[index] ?? ''}</span>
+    <h3>${text}</h3>
+    <p class="user-text" dir="auto">${note}</p>
+  </li>`;
 }
 
-function renderPlan(plan: string, width: number): Markup {
-  const writtenSteps = listPlanSteps(plan);
-  const steps = writtenSteps.length > 0 ? writtenSteps : BLANK_PLAN_STEPS;
-  const height = MAX_PLAN_HEIGHT - steps.length * LIST_ITEM_GAP;
-  const fontSize = fitFontSize(steps, { width, height }, MAX_USER_TEXT_SIZE);
-  return html`<section class="list plan">
-    <h2>Your plan</h2>
-    <ol style="font-size: ${fontSize}px">
-      ${steps.map((step) => html`<li class="user-text" dir="auto">${step}</li>`)}
-    </ol>
-  </section>`;
+/** Returns the font size at which all notes and plan steps fit below the scenarios. */
+function fitUserTextSize(notes: string[], steps: string[], layout: PageLayout): number {
+  const reservedHeight =
+    3 * SECTION_TITLE_HEIGHT +
+    2 * SECTION_GAP +
+    MAX_SCENARIO_HEIGHT +
+    notes.length * QUESTION_HEIGHT +
+    (notes.length + steps.length) * LIST_ITEM_GAP;
+  const box = {
+    width: layout.contentWidth - LIST_INDENT,
+    height: layout.contentHeight - reservedHeight,
+  };
+  return fitFontSize([...notes, ...steps], box, MAX_USER_TEXT_SIZE);
 }
 
 /** Page two: the scenarios, the questions with their notes, and the plan. */
 export function renderConversationPage(context: KitContext, kit: Kit, layout: PageLayout): Markup {
-  const textWidth = layout.contentWidth - LIST_INDENT;
-  const headingsHeight = 3 * SECTION_TITLE_HEIGHT + 2 * SECTION_GAP;
-  const questionsHeight =
-    layout.contentHeight - headingsHeight - MAX_SCENARIOS_HEIGHT - MAX_PLAN_HEIGHT;
-  const sections = [
-    renderScenarios(context, layout.contentWidth),
-    renderQuestions(context, kit, textWidth, questionsHeight),
-    renderPlan(kit.plan ?? writeFirstPlan(context), textWidth),
-  ];
-  return html`${sections}`;
+  const questions = selectEvidenceQuestions(context.facts, kit.notes);
+  const getNote = ({ id }: EvidenceQuestion): string => kit.notes[id] ?? '';
+  const writtenSteps = listPlanSteps(kit.plan ?? writeFirstPlan(context));
+  const steps = writtenSteps.length > 0 ? writtenSteps : BLANK_PLAN_STEPS;
+  const fontSize = fitUserTextSize(questions.map(getNote), steps, layout);
+
+  return html`${renderScenarios(context, layout.contentWidth)}
+    <section class="list questions" style="font-size: ${fontSize}px">
+      <h2>Evidence questions</h2>
+      <ol>
+        ${questions.map((question, index) => renderQuestion(question, index, getNote(question)))}
+      </ol>
+    </section>
+    <section class="list plan" style="font-size: ${fontSize}px">
+      <h2>Your plan</h2>
+      <ol>
+        ${steps.map((step) => html`<li class="user-text" dir="auto">${step}</li>`)}
+      </ol>
+    </section>`;
 }

@@ -9,6 +9,7 @@ const MIN_FONT_SIZE = 6;
 
 function getMaxGlyphWidth(character: string): number {
   if (/[\s.,:;!'’ijlI]/.test(character)) return 0.32;
+  if (/[frt]/.test(character)) return 0.42;
   if (/[mwMW@%]/.test(character)) return 1.05;
   if (/[a-z\dà-åç-ÿ]/.test(character)) return 0.66;
   if (/[ -~]/.test(character)) return 0.78;

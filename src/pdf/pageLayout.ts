@@ -8,10 +8,10 @@ const PIXELS_PER_POINT = 4 / 3;
 /** A page that fills the paper exactly can add a blank one. */
 const PAGE_HEIGHT_SLACK = 12;
 
-export const PAGE_MARGIN = { top: 36, side: 52, bottom: 22 };
+export const PAGE_MARGIN = { top: 32, side: 52, bottom: 22 };
 export const HEADER_HEIGHT = 46;
 export const FOOTER_HEIGHT = 26;
-export const CONTENT_PADDING = 16;
+export const CONTENT_PADDING = 14;
 
 /** In CSS pixels. The content area lies between the header and the footer. */
 export interface PageLayout {

@@ -16,13 +16,15 @@ export const SECTION_TITLE_HEIGHT = 22;
 export const LIST_INDENT = 30;
 export const SCENARIO_GAP = 10;
 export const SCENARIO_PADDING = 12;
-export const QUESTION_HEIGHT = 18;
+export const QUESTION_HEIGHT = 16;
+export const LIST_ITEM_GAP = 5;
 
+// Inter's contextual alternates are off: text copied from a PDF would lose those characters.
 const COMMON_RULES = `
   @page { margin: 0; }
   * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-  body { font: 400 13px/${LINE_HEIGHT_RATIO} Inter, sans-serif; color: ${colors.pdfTextSecondary}; overflow-wrap: anywhere; }
+  body { font: 400 13px/${LINE_HEIGHT_RATIO} Inter, sans-serif; color: ${colors.pdfTextSecondary}; overflow-wrap: anywhere; font-variant-ligatures: no-contextual; }
   svg { display: block; flex: none; overflow: visible; }
   strong, h1, h3 { font-weight: 600; color: ${colors.pdfText}; }
   h1 { letter-spacing: -0.02em; }
@@ -63,9 +65,11 @@ const FIGURES_PAGE_RULES = `
   .ladder li { display: grid; flex: 1; grid-template-columns: 150px 1fr auto; align-items: center; padding: 0 16px; border: 1.5px solid transparent; border-radius: 10px; }
   .ladder li.accent { border-color: ${colors.pdfAccent}; background: ${colors.pdfSurface}; }
   .ladder strong { font-size: 15px; }
-  .assumptions { padding: 12px 18px; font-size: 11.5px; }
-  .assumptions dl { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 6px 18px; margin-bottom: 8px; padding-bottom: 8px; border-bottom: 1px solid ${colors.pdfBorder}; }
-  .assumptions dd { font-size: 13px; }
+  .assumptions { padding: 12px 16px; font-size: 11px; }
+  .assumptions dl { display: flex; align-items: flex-end; justify-content: space-between; gap: 12px; margin-bottom: 8px; padding-bottom: 8px; border-bottom: 1px solid ${colors.pdfBorder}; }
+  .assumptions div { min-width: auto; }
+  .assumptions dt { overflow-wrap: normal; }
+  .assumptions dd { font-size: 13px; white-space: nowrap; }
 `;
 
 const CONVERSATION_PAGE_RULES = `
@@ -74,16 +78,17 @@ const CONVERSATION_PAGE_RULES = `
   .scenario > strong { display: block; line-height: 30px; letter-spacing: -0.02em; }
   .scenario h4 { margin-top: 7px; font-size: inherit; font-weight: 600; color: ${colors.pdfAccent}; }
   .scenario q { color: ${colors.pdfText}; }
+  .list, .list ol, .questions li { display: flex; flex: 1 0 auto; flex-direction: column; }
+  .list ol { justify-content: space-between; gap: ${LIST_ITEM_GAP - 1}px; }
   .list li { position: relative; padding-left: ${LIST_INDENT}px; list-style: none; }
   .user-text { color: ${colors.pdfText}; }
   .numeral { position: absolute; left: 0; font: 700 13px/${QUESTION_HEIGHT}px Cinzel, serif; color: ${colors.pdfAccent}; }
-  .questions { display: flex; flex: 1 0 auto; flex-direction: column; }
-  .questions ol, .questions li { display: flex; flex: 1 0 auto; flex-direction: column; }
+  .questions { flex-grow: 5; }
   .questions h3 { line-height: ${QUESTION_HEIGHT}px; }
-  .questions p { flex: 1 0 auto; min-height: ${LINE_HEIGHT_RATIO}em; margin-bottom: 4px; border-bottom: 1px solid ${colors.pdfBorder}; }
-  .plan li { margin-bottom: 4px; }
+  .questions p { flex: 2 0 auto; min-height: ${LINE_HEIGHT_RATIO}em; border-bottom: 1px solid ${colors.pdfBorder}; }
+  .questions li::after { content: ''; flex: 1; }
   .plan li::before { content: ''; position: absolute; top: 0.1em; left: 0; width: 1em; height: 1em; border: 1px solid ${colors.pdfTextSecondary}; border-radius: 0.3em; }
-  .plan li:empty { height: 22px; margin-bottom: 10px; background: linear-gradient(${colors.pdfBorder}, ${colors.pdfBorder}) no-repeat ${LIST_INDENT}px 100% / 100% 1px; }
+  .plan li:empty::after { content: ''; display: block; height: ${LINE_HEIGHT_RATIO}em; border-bottom: 1px solid ${colors.pdfBorder}; }
 `;
 
 export function renderStyles({ width, height, contentHeight }: PageLayout): Markup {
