@@ -3,6 +3,7 @@ import type { ComparedJob, DecisionChanges } from '@/types/comparison';
 import type { Estimate } from '@/types/estimate';
 import type { Formatter } from '@/utils/formatter';
 
+import { formatEstimatedChange } from './estimateDirection';
 import { describeExchangeRate } from './place';
 
 export interface ComparisonCell {
@@ -39,7 +40,7 @@ export function listComparisonRows(
   currency: string,
   formatter: Formatter,
 ): ComparisonRow[] {
-  const { formatWholeMoney, formatHours, formatNumber, formatPercentChange } = formatter;
+  const { formatWholeMoney, formatHours, formatNumber } = formatter;
 
   function createValueRow(label: string, formatValue: (job: ComparedJob) => string): ComparisonRow {
     return { label, cells: jobs.map((job) => ({ text: formatValue(job) })) };
@@ -48,7 +49,7 @@ export function listComparisonRows(
   function createChangeRow(label: string, key: keyof DecisionChanges): ComparisonRow {
     const cells = jobs.map(({ changes }) => {
       const change = changes?.[key] ?? null;
-      return change === null ? null : { text: formatPercentChange(change), change };
+      return change === null ? null : { text: formatEstimatedChange(change, formatter), change };
     });
     return { label, cells };
   }
@@ -58,7 +59,7 @@ export function listComparisonRows(
     createValueRow('Take-home', (job) => formatWholeMoney(job.netIncome, currency)),
     jobs.some(isPriceAdjusted) &&
       createValueRow('At home prices', (job) => formatWholeMoney(job.adjustedNetIncome, currency)),
-    createValueRow('Hours a week', ({ schedule }) => formatHours(schedule.weeklyHours)),
+    createValueRow('Hours a week', ({ schedule }) => formatHours(schedule.weeklyHours, 2)),
     createValueRow('Commute', ({ schedule }) => `${formatNumber(schedule.commuteMinDaily)} min`),
     createValueRow('Days on site', ({ schedule }) => {
       return `${formatNumber(countCommuteDays(schedule))} of ${formatNumber(schedule.workdaysWeek)}`;

@@ -18,10 +18,10 @@ import { Footnote } from '../Footnote';
 import { UnverifiedBadge } from '../place/PlaceBadge';
 import { Section } from '../Section';
 import { SplitRow } from '../SplitRow';
-import { ComparisonBars } from './ComparisonBars';
-import { type ComparisonColumn, getDecisionColor, TODAY_COLOR } from './comparisonColumn';
+import { type ComparisonColumn, getDecisionTone } from './comparisonColumn';
 import { ComparisonTable } from './ComparisonTable';
 import { DecisionPickers } from './DecisionPickers';
+import { LifeHourChart } from './LifeHourChart';
 
 const COMPARED_DECISION_COUNT = 2;
 
@@ -39,14 +39,14 @@ export function Comparison({ baseline, decisions }: ComparisonProps): ReactEleme
     decisions.slice(0, COMPARED_DECISION_COUNT);
   const today: ComparisonColumn = {
     name: 'Today',
-    color: TODAY_COLOR,
+    tone: 'neutral',
     job: measureBaseline(baseline),
   };
   const columns = [
     today,
     ...selectedDecisions.map((decision, index) => ({
       name: decision.name,
-      color: getDecisionColor(index),
+      tone: getDecisionTone(index),
       job: measureDecision(decision, baseline),
     })),
   ];
@@ -74,7 +74,7 @@ export function Comparison({ baseline, decisions }: ComparisonProps): ReactEleme
             Take-home for each hour of work and commute
           </AppText>
         </View>
-        <ComparisonBars today={today} columns={columns} currency={baseline.currency} />
+        <LifeHourChart columns={columns} currency={baseline.currency} />
         {jobs.some(({ lifeHour }) => isRange(lifeHour)) && (
           <SplitRow>
             <UnverifiedBadge />

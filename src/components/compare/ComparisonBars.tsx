@@ -5,13 +5,12 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
 import { getBounds } from '@/calculations/estimate';
-import { useFormatter } from '@/hooks/useFormatter';
 import { splitRangeText } from '@/text/comparison';
-import { colors, durations, spacing } from '@/theme';
+import { colors, durations, spacing, type Tone, tones } from '@/theme';
+import type { Estimate } from '@/types/estimate';
 
 import { AppText } from '../AppText';
 import { FittedText } from '../FittedText';
-import type { ComparisonColumn } from './comparisonColumn';
 
 const MAX_BAR_HEIGHT = 144;
 const BAR_RADIUS = 7;
@@ -49,23 +48,23 @@ function TodayLine({ height }: { height: number }): ReactElement {
   );
 }
 
-interface ComparisonBarsProps {
-  today: ComparisonColumn;
-  /** Includes `today`. */
-  columns: ComparisonColumn[];
-  currency: string;
+export interface ComparisonBar {
+  name: string;
+  tone: Tone;
+  value: Estimate;
+  /** `value`, formatted. */
+  text: string;
 }
 
-export function ComparisonBars({ today, columns, currency }: ComparisonBarsProps): ReactElement {
-  const { formatMoney } = useFormatter();
-  const bars = columns.map(({ name, color, job }) => ({
-    name,
-    color,
-    text: formatMoney(job.lifeHour, currency),
-    ...getBounds(job.lifeHour),
+/** Upright bars from zero. A dotted line extends the height of the first. */
+export function ComparisonBars({ bars: inputBars }: { bars: ComparisonBar[] }): ReactElement {
+  const bars = inputBars.map((bar) => ({
+    ...bar,
+    ...getBounds(bar.value),
+    color: tones[bar.tone].foreground,
   }));
   const scale = MAX_BAR_HEIGHT / Math.max(...bars.map(({ max }) => max));
-  const todayHeight = getBounds(today.job.lifeHour).max * scale;
+  const todayHeight = (bars[0]?.max ?? 0) * scale;
   const values = bars.map(({ name, text }) => `${name}: ${text}.`);
 
   return (

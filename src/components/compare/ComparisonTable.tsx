@@ -2,28 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
-import { getChangeColor } from '@/text/change';
-import { type ComparisonCell, type ComparisonRow, splitRangeText } from '@/text/comparison';
-import { typography } from '@/theme';
-import { estimateTextWidth } from '@/utils/estimateTextWidth';
+import type { ComparisonRow } from '@/text/comparison';
+import { colors, spacing, tones } from '@/theme';
 
 import { AppText } from '../AppText';
-import { FittedText } from '../FittedText';
-import { RowCard, RowGroup } from '../RowGroup';
-import { ColorDot } from './ColorDot';
+import { CELL_GAP, ColumnCells, ListedCells } from './ComparisonCells';
 import type { ComparisonColumn } from './comparisonColumn';
+import { LegendDot } from '../charts/LegendDot';
+import { RowCard, RowGroup } from '../RowGroup';
+import { estimateMinColumnWidth } from './figureWidth';
 
 const LABEL_WIDTH = 94;
-const CELL_GAP = 6;
-/** The width on a 390-point screen, which applies until the first layout. */
-const INITIAL_WIDTH = 315;
-
-function estimateMaxCellWidth(rows: ComparisonRow[]): number {
-  const lines = rows.flatMap(({ cells }) =>
-    cells.flatMap((cell) => splitRangeText(cell?.text ?? '')),
-  );
-  return Math.max(...lines.map((line) => estimateTextWidth(line, typography.caption.fontSize)));
-}
 
 function describeRow({ label, cells }: ComparisonRow, columns: ComparisonColumn[]): string {
   const values = columns.flatMap(({ name }, index) => {
@@ -33,30 +22,15 @@ function describeRow({ label, cells }: ComparisonRow, columns: ComparisonColumn[
   return [`${label}.`, ...values].join(' ');
 }
 
-function Cell({ cell }: { cell: ComparisonCell | null }): ReactElement {
-  if (cell === null) {
-    return (
-      <AppText variant="small" color="textMuted" align="right" style={styles.cell}>
-        –
-      </AppText>
-    );
-  }
-  const color = cell.change === undefined ? 'textPrimary' : getChangeColor(cell.change);
-  return (
-    <View style={styles.cell}>
-      {splitRangeText(cell.text).map((line) => (
-        <FittedText key={line} variant="small" weight="semibold" color={color} align="right">
-          {line}
-        </FittedText>
-      ))}
-    </View>
-  );
+function estimateCellsWidth({ cells }: ComparisonRow, fontScale: number): number {
+  const figures = cells.map((cell) => cell?.text ?? '');
+  return cells.length * (estimateMinColumnWidth(figures, fontScale) + CELL_GAP);
 }
 
-function ColumnHeading({ name, color }: ComparisonColumn): ReactElement {
+function ColumnHeading({ name, tone }: ComparisonColumn): ReactElement {
   return (
-    <View style={[styles.cell, styles.heading]}>
-      <ColorDot color={color} />
+    <View style={styles.heading}>
+      <LegendDot color={colors[tones[tone].foreground]} />
       <AppText
         variant="caption"
         color="textSecondary"
@@ -75,14 +49,13 @@ interface ComparisonTableProps {
   rows: ComparisonRow[];
 }
 
-/** Each label moves above its figures when they do not fit beside it. */
+/** As figures get wider, labels move above them; a row that still does not fit becomes a list. */
 export function ComparisonTable({ columns, rows }: ComparisonTableProps): ReactElement {
-  const { width, onLayout } = useLayoutWidth(INITIAL_WIDTH);
+  const { width, onLayout } = useLayoutWidth(Infinity);
   const { fontScale } = useWindowDimensions();
-  const cellsWidth = columns.length * (estimateMaxCellWidth(rows) + CELL_GAP);
-  const isStacked = (LABEL_WIDTH + cellsWidth) * fontScale > width;
-  const labelStyle = !isStacked && { width: LABEL_WIDTH * fontScale };
-  const rowStyle = isStacked ? styles.stackedRow : styles.row;
+  const labelWidth = LABEL_WIDTH * fontScale;
+  const isStacked = rows.some((row) => labelWidth + estimateCellsWidth(row, fontScale) > width);
+  const labelStyle = !isStacked && { width: labelWidth };
 
   return (
     <RowCard>
@@ -90,9 +63,9 @@ export function ComparisonTable({ columns, rows }: ComparisonTableProps): ReactE
         <RowGroup>
           <View aria-hidden style={styles.row}>
             <View style={labelStyle} />
-            <View style={[styles.cells, styles.cell, styles.headings]}>
+            <View style={styles.headings}>
               {columns.map((column) => (
-                <ColumnHeading key={column.color} {...column} />
+                <ColumnHeading key={column.tone} {...column} />
               ))}
             </View>
           </View>
@@ -101,15 +74,22 @@ export function ComparisonTable({ columns, rows }: ComparisonTableProps): ReactE
               key={row.label}
               accessible
               aria-label={describeRow(row, columns)}
-              style={rowStyle}
+              style={isStacked ? styles.stackedRow : styles.row}
             >
-              <AppText variant="small" color="textSecondary" style={labelStyle}>
+              <AppText
+                variant="small"
+                color="textSecondary"
+                weight={isStacked ? 'medium' : 'regular'}
+                style={labelStyle}
+              >
                 {row.label}
               </AppText>
-              <View style={[styles.cells, !isStacked && styles.cell]}>
-                {row.cells.map((cell, index) => (
-                  <Cell key={index} cell={cell} />
-                ))}
+              <View style={!isStacked && styles.cells}>
+                {estimateCellsWidth(row, fontScale) > width ? (
+                  <ListedCells cells={row.cells} columns={columns} />
+                ) : (
+                  <ColumnCells cells={row.cells} />
+                )}
               </View>
             </View>
           ))}
@@ -121,9 +101,8 @@ export function ComparisonTable({ columns, rows }: ComparisonTableProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 47, paddingVertical: 10 },
-  stackedRow: { gap: 2, paddingVertical: 10 },
-  cells: { flexDirection: 'row', alignItems: 'center', gap: CELL_GAP },
-  cell: { flex: 1 },
-  headings: { alignItems: 'flex-start', paddingTop: CELL_GAP },
-  heading: { alignItems: 'flex-end', gap: CELL_GAP },
+  stackedRow: { gap: spacing.extraSmall, paddingVertical: 10 },
+  cells: { flex: 1 },
+  headings: { flex: 1, flexDirection: 'row', gap: CELL_GAP, paddingTop: CELL_GAP },
+  heading: { flex: 1, alignItems: 'flex-end', gap: CELL_GAP },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 import type { Decision } from '@/types/decision';
 
+import { LegendDot } from '../charts/LegendDot';
 import { PickerField } from '../PickerField';
-import { ColorDot } from './ColorDot';
-import { getDecisionColor } from './comparisonColumn';
+import { getDecisionTone } from './comparisonColumn';
 
 interface DecisionPickersProps {
   decisions: Decision[];
@@ -37,7 +37,7 @@ export function DecisionPickers({
           key={index}
           label={index === 0 ? 'First decision' : 'Second decision'}
           isLabelHidden
-          prefix={<ColorDot color={getDecisionColor(index)} />}
+          prefix={<LegendDot color={colors[getDecisionTone(index)]} />}
           options={options}
           value={id}
           valueLabel={name}

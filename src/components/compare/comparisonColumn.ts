@@ -1,15 +1,13 @@
-import type { ColorName } from '@/theme';
+import type { Tone } from '@/theme';
 import type { ComparedJob } from '@/types/comparison';
 
 export interface ComparisonColumn {
   name: string;
   /** Unique within a comparison. */
-  color: ColorName;
+  tone: Tone;
   job: ComparedJob;
 }
 
-export const TODAY_COLOR = 'textMuted';
-
-export function getDecisionColor(index: number): ColorName {
+export function getDecisionTone(index: number): 'accent' | 'info' {
   return index === 0 ? 'accent' : 'info';
 }
