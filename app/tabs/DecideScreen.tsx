@@ -7,6 +7,7 @@ import { DecisionActions } from '@/components/decide/DecisionActions';
 import { DecisionCard } from '@/components/decide/DecisionCard';
 import { type DecisionFilter, DecisionListHeader } from '@/components/decide/DecisionListHeader';
 import { EmptyState } from '@/components/EmptyState';
+import { InfoCallout } from '@/components/InfoCallout';
 import { screenStyles } from '@/components/Screen';
 import { decisionStore } from '@/store/decisionStore';
 import { spacing } from '@/theme';
@@ -20,10 +21,15 @@ const RENDER_WINDOW_SIZE = 3;
 function EmptyList({ hasArchive }: { hasArchive: boolean }): ReactElement {
   return (
     <EmptyState
-      illustration={<DialIcon size={84} color="muted" isOutline />}
+      illustration={<DialIcon size={84} />}
       title={hasArchive ? 'Everything is archived' : 'No decisions yet'}
-      message="Test a raise or read an offer, then save it. It stays on this phone, ready to reopen or compare."
-    />
+      message="Test a raise or read an offer, then save it. It stays on this phone."
+    >
+      <InfoCallout
+        title="Why save one?"
+        message="You can reopen it when the terms change, and compare any two with today."
+      />
+    </EmptyState>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { Decision, DecisionBase, DecisionStatus } from '@/types/decision';
 
 import { createDecisionBase, decisionStore, saveDecision } from './decisionStore';
-import { kitStore, useIsPurchasePending, useKit } from './kitStore';
+import { findKit, isPurchasePending, useIsPurchasePending, useKit } from './kitStore';
 
 /** Returns the status that `decision` has while it is not archived. */
 export function useActiveStatus(decision: Decision): Exclude<DecisionStatus, 'archived'> {
@@ -41,9 +41,7 @@ export function duplicateDecision(decision: Decision, name: string): Promise<boo
 
 /** Resolves to false, and keeps the decision, when it has a kit or a pending purchase. */
 export async function deleteDecision(decisionId: string): Promise<boolean> {
-  const { kits, pendingDecisionIds } = kitStore.getState();
-  const hasKit = kits.some((kit) => kit.decisionId === decisionId);
-  if (hasKit || pendingDecisionIds.includes(decisionId)) return false;
+  if (findKit(decisionId) || isPurchasePending(decisionId)) return false;
   const { decisions } = decisionStore.getState();
   return decisionStore.saveState({ decisions: decisions.filter(({ id }) => id !== decisionId) });
 }

@@ -39,7 +39,7 @@ describe('the threshold', () => {
       'moreHours',
       'Or keep the offer and work at most **44.2\u00A0h a week**, or **2 remote days** a week.',
     ],
-    ['sameTime', 'The offer’s gain for each hour is used up at **44.2\u00A0h a week**.'],
+    ['sameTime', 'The gain in your Life-Hour is used up at **44.2\u00A0h a week**.'],
     ['hourly', 'Or keep the offer and work **3 remote days** a week.'],
   ] as const)('of %s has the time alternative: %s', (name, expected) => {
     expect(getThresholdText(SAMPLE_TERMS[name]).timeAlternatives).toBe(expected);

@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useActiveStatus } from '@/store/decisionActions';
 import { getChangeColor } from '@/text/change';
 import { describeDecision } from '@/text/decisionSummary';
+import { formatEstimatedChange } from '@/text/estimateDirection';
 import { spacing } from '@/theme';
 import type { DecisionChanges } from '@/types/comparison';
 import type { Decision, DecisionStatus } from '@/types/decision';
@@ -37,12 +38,12 @@ function listMetrics({ type }: Decision, changes: DecisionChanges, formatter: Fo
   return [
     {
       label: type === 'offer' ? 'Money' : 'Real Raise',
-      value: formatter.formatPercentChange(moneyChange),
+      value: formatEstimatedChange(moneyChange, formatter),
       color: getChangeColor(moneyChange),
     },
     {
       label: 'Life-Hour',
-      value: formatter.formatPercentChange(lifeHourChange),
+      value: formatEstimatedChange(lifeHourChange, formatter),
       color: getChangeColor(lifeHourChange),
     },
     { label: 'Time a year', value: formatter.formatHoursChange(annualHoursChange) },
@@ -65,13 +66,15 @@ export const DecisionCard = memo(function DecisionCard({
   const summary = describeDecision(decision, formatter);
   const changes = isCompleteDecision(decision) ? calculateSavedChanges(decision) : null;
   const metrics = changes ? listMetrics(decision, changes, formatter) : [];
-  const Metrics = changes && isRange(changes.moneyChange) ? RangeMetrics : MetricStrip;
+  const hasRanges = changes !== null && isRange(changes.moneyChange);
+  const Metrics = hasRanges ? RangeMetrics : MetricStrip;
   const metricLabels = metrics.map(({ label, value }) => `${label} ${value}`);
 
   return (
     <View>
       <Touchable
         label={[decision.name, badge.label, summary, ...metricLabels].join(', ')}
+        accessibilityHint={hasRanges ? 'No verified data, low confidence' : undefined}
         onPress={() =>
           navigation.navigate(getDecisionRoute(decision, activeStatus), { decisionId: decision.id })
         }

@@ -67,6 +67,6 @@ export function ToolCards(): ReactElement {
 
 const styles = StyleSheet.create({
   tool: { flexGrow: 1 },
-  card: { flexGrow: 1, paddingHorizontal: spacing.cardGap },
+  card: { flexGrow: 1, paddingLeft: spacing.cardGap, paddingRight: 10 },
   text: { gap: 2 },
 });

@@ -32,6 +32,8 @@ export function AutosaveField({
   const text = unsavedText ?? savedText;
 
   function handleChangeText(newText: string): void {
+    // A change without focus, such as autofill, would store the mask in place of the digits.
+    if (isMasked) return;
     const isStorable = isStorableText(newText);
     setUnsavedText(isStorable ? null : newText);
     if (isStorable) onSave(newText);

@@ -13,7 +13,7 @@ import { Section } from '../Section';
 import { AutosaveField } from './AutosaveField';
 
 const LINE_HEIGHT = 26;
-const MIN_VISIBLE_LINE_COUNT = 6;
+const MIN_VISIBLE_LINE_COUNT = 8;
 
 interface PlanEditorProps {
   kit: Kit;

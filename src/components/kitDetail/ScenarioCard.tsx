@@ -38,7 +38,7 @@ export function ScenarioCard({ scenario }: { scenario: ScenarioText }): ReactEle
           <AppText weight="semibold" color="textSecondary">
             {scenario.label}
           </AppText>
-          <Badge label={`${scenario.headlineRaise} on today`} />
+          <Badge label={`${scenario.headlineRaise} from today`} />
         </SplitRow>
         <FittedText variant="title">{scenario.amount}</FittedText>
         <AppText variant="caption" color="textMuted">

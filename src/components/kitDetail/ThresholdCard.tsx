@@ -17,6 +17,9 @@ import { Icon } from '../Icon';
 import { rowStyles } from '../RowContent';
 import { RowGroup } from '../RowGroup';
 
+/** A longer amount needs the whole width of the card. */
+const MAX_AMOUNT_LENGTH_WITH_DIAL = 10;
+
 function DetailRow({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   return (
     <View style={rowStyles.row}>
@@ -44,7 +47,7 @@ export function ThresholdCard({ threshold }: { threshold: ThresholdText }): Reac
             {unit}
           </AppText>
         </View>
-        <DialIcon size={68} />
+        {amount.length <= MAX_AMOUNT_LENGTH_WITH_DIAL && <DialIcon size={68} />}
       </View>
       <EmphasizedText style={styles.summary}>{summary}</EmphasizedText>
       <CardInset style={styles.details}>

@@ -1,5 +1,6 @@
 import type { ScenarioId } from '@/types/kitAnalysis';
 
+import { getChangeDirection } from '../change';
 import { formatPeriodPay, formatRemoteDays, type KitContext } from './kitContext';
 
 /** Rounding an income up to three significant digits adds less than this fraction to it. */
@@ -16,6 +17,10 @@ export function isBalancedSetByInflation({ terms, scenarios }: KitContext): bool
   return terms.inflation > 0 && scenarios.balanced.result.realLifeHourChange < MAX_ROUNDING_GAIN;
 }
 
+function isTimeAdded({ offerResult }: KitContext): boolean {
+  return getChangeDirection(offerResult.annualHoursChange, 0) === 'increase';
+}
+
 function writeAcceptanceScript(context: KitContext, pay: string): ScenarioScript {
   if (context.facts.isPayCut) {
     return {
@@ -24,13 +29,13 @@ function writeAcceptanceScript(context: KitContext, pay: string): ScenarioScript
     };
   }
   return {
-    opening: `Thank you for the offer of ${pay}. Could we confirm in writing the hours and duties that come with it?`,
+    opening: `Thank you for the offer of ${pay}. Could we confirm it in writing, with the hours and duties?`,
     followUp: 'Could we note what is agreed so far, and set a date to settle the rest?',
   };
 }
 
 function writeTimeFollowUp(context: KitContext): string {
-  const { timeAlternatives, offerResult, facts, formatter } = context;
+  const { timeAlternatives, facts, formatter } = context;
   const { maxWeeklyHours, minRemoteDays } = timeAlternatives;
   const options = [
     maxWeeklyHours && `a week of at most ${formatter.formatNumber(maxWeeklyHours, 1)} hours`,
@@ -39,19 +44,17 @@ function writeTimeFollowUp(context: KitContext): string {
   if (options.length > 0) {
     return `If the pay is fixed, could we agree on ${options.join(', or on ')}?`;
   }
-  return offerResult.annualHoursChange > 0 && !facts.isPayCut
+  return isTimeAdded(context) && !facts.isPayCut
     ? 'If the pay is fixed, could my schedule stay closer to what it is today?'
     : 'If the pay is fixed for now, could we agree on a date to review it?';
 }
 
 function writeCautiousScript(context: KitContext, pay: string): ScenarioScript {
   if (context.offerPosition !== 'below') return writeAcceptanceScript(context, pay);
-  const { annualHoursChange } = context.offerResult;
-  const addedHours = context.formatter.formatNumber(annualHoursChange);
-  const reason =
-    annualHoursChange > 0
-      ? `The new terms take ${addedHours} more hours of my time a year.`
-      : 'The offer lowers what I earn for my time.';
+  const addedHours = context.formatter.formatNumber(context.offerResult.annualHoursChange);
+  const reason = isTimeAdded(context)
+    ? `The new terms take ${addedHours} more hours of my time a year.`
+    : 'The offer lowers what I earn for my time.';
   return {
     opening: `${reason} To keep my pay for each hour where it is, I am asking for ${pay}.`,
     followUp: writeTimeFollowUp(context),
@@ -59,9 +62,9 @@ function writeCautiousScript(context: KitContext, pay: string): ScenarioScript {
 }
 
 function writeBalancedOpening(context: KitContext, pay: string): string {
-  const { terms, facts, offerResult, formatter } = context;
+  const { terms, facts, formatter } = context;
   if (isBalancedSetByInflation(context)) {
-    const timeClause = offerResult.annualHoursChange > 0 ? ', and the job takes more time' : '';
+    const timeClause = isTimeAdded(context) ? ', and the job takes more time' : '';
     return `Prices are up about ${formatter.formatPercent(terms.inflation)}${timeClause}. At ${pay}, an hour of my time would buy what it did before.`;
   }
   if (facts.isPromotion) {

@@ -37,7 +37,7 @@ function describeTimeAlternatives(context: KitContext): string | null {
   const hours =
     maxWeeklyHours === null ? null : `**${context.formatter.formatHours(maxWeeklyHours)} a week**`;
   if (context.offerPosition === 'above') {
-    return hours && `The offer’s gain for each hour is used up at ${hours}.`;
+    return hours && `The gain in your Life-Hour is used up at ${hours}.`;
   }
   if (context.offerPosition === 'equal') return hours && `Beyond ${hours}, your Life-Hour falls.`;
 
