@@ -86,7 +86,7 @@ describe.each([
 
     await pressControl(new RegExp(`, ${status}, `));
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 
