@@ -9,7 +9,7 @@ const MEDIAN_PERCENTILE = 50;
 const SMALLEST_TOP_PERCENT = 0.1;
 
 /** A position in parts, so that a card can enlarge the figure: "Above", "37", "in 100". */
-export interface PositionWording {
+interface PositionWording {
   prefix: string;
   figure: string;
   suffix?: string;

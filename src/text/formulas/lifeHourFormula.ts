@@ -47,7 +47,7 @@ export function buildLifeHourFormula(
 
   return {
     name: 'Your Life-Hour',
-    numerator: [{ text: `${grossIncome} × (1 − ${taxRate})` }],
+    numerator: [{ text: `${grossIncome} × (1\u00A0−\u00A0${taxRate})` }],
     denominator: [
       { text: workHours, highlight: 'first' },
       { text: ' + ' },
