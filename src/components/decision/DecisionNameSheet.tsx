@@ -34,7 +34,8 @@ function NameForm({ initialName, onSubmit, children }: NameFormProps): ReactElem
         hintIcon={Lock}
         value={field.value}
         error={fieldState.error?.message}
-        selectTextOnFocus
+        // Only the suggested name is selected: Android would also select typed text at a layout.
+        selectTextOnFocus={!fieldState.isDirty}
         autoComplete="off"
         returnKeyType="done"
         onChangeText={field.onChange}

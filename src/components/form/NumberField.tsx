@@ -112,7 +112,8 @@ export function NumberField({
       keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
+      // While this is true, Android also selects all text at the next layout, in mid-typing.
+      selectTextOnFocus={!field.isFocused}
       allowFontScaling={false}
       onChangeText={editText}
       onFocus={field.handleFocus}

@@ -43,6 +43,7 @@ export function NumberRow({
           label={`${label} today`}
           currency={currency}
           isLocked={isTodayLocked}
+          placeholder={currency && 'Pay now'}
           onEdit={onEditCurrent}
           onErrorChange={setCurrentError}
         />
