@@ -26,20 +26,22 @@ PROVIDER_CLAIMS = {
 }
 
 
-def build_claims(provider, **overrides):
-    """Return valid claims for provider. An override of None removes that claim."""
+def build_claims(token_provider, **overrides):
+    """Return valid claims for token_provider. An override of None removes that claim."""
     issued_at = int(time.time())
     claims = {"sub": "subject-1", "iat": issued_at, "exp": issued_at + 600}
-    claims |= PROVIDER_CLAIMS[provider] | overrides
+    claims |= PROVIDER_CLAIMS[token_provider] | overrides
     return {name: value for name, value in claims.items() if value is not None}
 
 
-def build_token(provider, signing_key=SIGNING_KEY, key_id="key-1", **overrides):
-    return jwt.encode(build_claims(provider, **overrides), signing_key, headers={"kid": key_id})
+def build_token(token_provider, signing_key=SIGNING_KEY, key_id="key-1", **overrides):
+    return jwt.encode(
+        build_claims(token_provider, **overrides), signing_key, headers={"kid": key_id}
+    )
 
 
 @pytest.fixture(params=list(IdentityProvider))
-def provider(request):
+def token_provider(request):
     return request.param
 
 
@@ -56,8 +58,8 @@ def verify_token(identity_services, fetch_key_set):
     return identity_services.verifier.verify_identity_token
 
 
-async def test_valid_token_returns_its_subject(verify_token, provider):
-    assert await verify_token(provider, build_token(provider), None) == "subject-1"
+async def test_valid_token_returns_its_subject(verify_token, token_provider):
+    assert await verify_token(token_provider, build_token(token_provider), None) == "subject-1"
 
 
 @pytest.mark.parametrize(
@@ -74,16 +76,18 @@ async def test_valid_token_returns_its_subject(verify_token, provider):
         pytest.param({"sub": None}, id="no subject"),
     ],
 )
-async def test_invalid_token_is_refused(verify_token, provider, overrides):
+async def test_invalid_token_is_refused(verify_token, token_provider, overrides):
     with pytest.raises(IdentityRefusedError):
-        await verify_token(provider, build_token(provider, **overrides), None)
+        await verify_token(token_provider, build_token(token_provider, **overrides), None)
 
 
-async def test_unsigned_token_is_refused(verify_token, provider):
-    token = jwt.encode(build_claims(provider), None, algorithm="none", headers={"kid": "key-1"})
+async def test_unsigned_token_is_refused(verify_token, token_provider):
+    token = jwt.encode(
+        build_claims(token_provider), None, algorithm="none", headers={"kid": "key-1"}
+    )
 
     with pytest.raises(IdentityRefusedError):
-        await verify_token(provider, token, None)
+        await verify_token(token_provider, token, None)
 
 
 async def test_token_of_the_other_provider_is_refused(verify_token):
@@ -99,10 +103,10 @@ async def test_malformed_token_is_refused_without_a_request(verify_token, fetch_
     fetch_key_set.assert_not_called()
 
 
-async def test_small_clock_skew_is_accepted(verify_token, provider):
-    token = build_token(provider, iat=int(time.time()) + 10)
+async def test_small_clock_skew_is_accepted(verify_token, token_provider):
+    token = build_token(token_provider, iat=int(time.time()) + 10)
 
-    assert await verify_token(provider, token, None) == "subject-1"
+    assert await verify_token(token_provider, token, None) == "subject-1"
 
 
 @pytest.mark.parametrize(
@@ -124,9 +128,9 @@ async def test_apple_token_with_another_nonce_is_refused(verify_token, token_non
         await verify_token(APPLE, build_token(APPLE, nonce=token_nonce), request_nonce)
 
 
-async def test_key_set_is_cached(verify_token, fetch_key_set, provider):
-    await verify_token(provider, build_token(provider), None)
-    await verify_token(provider, build_token(provider), None)
+async def test_key_set_is_cached(verify_token, fetch_key_set, token_provider):
+    await verify_token(token_provider, build_token(token_provider), None)
+    await verify_token(token_provider, build_token(token_provider), None)
 
     fetch_key_set.assert_called_once()
 
@@ -140,8 +144,10 @@ async def test_key_set_is_cached(verify_token, fetch_key_set, provider):
         json.JSONDecodeError("Expecting value", "<html>", 0),
     ],
 )
-async def test_key_set_outage_is_not_a_refusal(verify_token, fetch_key_set, provider, fetch_error):
+async def test_key_set_outage_is_not_a_refusal(
+    verify_token, fetch_key_set, token_provider, fetch_error
+):
     fetch_key_set.side_effect = fetch_error
 
     with pytest.raises(IdentityProviderUnavailableError):
-        await verify_token(provider, build_token(provider), None)
+        await verify_token(token_provider, build_token(token_provider), None)

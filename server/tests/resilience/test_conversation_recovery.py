@@ -1,10 +1,7 @@
-from functools import partial
-
-import socketio
+from websockets.exceptions import WebSocketException
 
 from tests.resilience.failures import OutageError
-from tests.support.servers import wait_until
-from tests.support.sockets import open_socket
+from tests.resilience.raw_sockets import HandshakeRefusedError, emit_template, open_raw_socket
 from tests.support.twins import QUESTIONS, create_active_pair, get_thread
 
 CONVERSATION = [
@@ -22,23 +19,21 @@ async def send_over_http(injector, member, template_id):
 
 
 async def send_over_socket(injector, member, template_id):
-    """Return the error code of the ack, or None if it acknowledges the message."""
-    ack = await injector.retry_operation(partial(connect_and_emit, member, template_id))
-    return ack.get("error")
+    """Return the error code of the handshake or the ack, or None if the message is acknowledged."""
 
+    async def connect_and_emit():
+        try:
+            async with open_raw_socket(member) as websocket:
+                error_code = (await emit_template(websocket, template_id)).get("error")
+        except HandshakeRefusedError as error:
+            error_code = error.error_code
+        except (WebSocketException, ConnectionError) as error:
+            raise OutageError from error
+        if error_code == "database_unavailable":
+            raise OutageError
+        return error_code
 
-async def connect_and_emit(member, template_id):
-    acks = []
-    try:
-        async with open_socket(member) as socket:
-            payload = {"templateId": template_id}
-            await socket.client.emit("message:send", payload, callback=acks.append)
-            await wait_until(lambda: acks or socket.disconnect_reasons)
-    except socketio.exceptions.SocketIOError as error:
-        raise OutageError from error
-    if not acks or acks[0].get("error") == "database_unavailable":
-        raise OutageError
-    return acks[0]
+    return await injector.retry_operation(connect_and_emit)
 
 
 async def run_conversation(injector, pair, send_template):

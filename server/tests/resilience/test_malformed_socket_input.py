@@ -1,13 +1,8 @@
-import asyncio
-import json
-from contextlib import asynccontextmanager
-
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from websockets.asyncio.client import connect
 
-from tests.support.servers import TIMEOUT_SECONDS
+from tests.resilience.raw_sockets import emit_template, open_raw_socket
 from tests.support.sockets import get_handshake_refusal
 from tests.support.twins import QUESTION_ID, get_thread
 
@@ -18,11 +13,6 @@ json_values = st.recursive(
     lambda children: st.lists(children) | st.dictionaries(st.text(max_size=10), children),
     max_leaves=3,
 )
-
-# Socket.IO's wire format. The event and its ack share the ack ID 1.
-CONNECT_PREFIX = "40"
-EVENT_PREFIX = "421"
-ACK_PREFIX = "431"
 
 MALFORMED_PACKETS = [
     "9",
@@ -56,19 +46,6 @@ def generate_payloads(field_name, count):
     return payloads
 
 
-@asynccontextmanager
-async def open_raw_socket(server_url, member):
-    url = server_url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
-    async with asyncio.timeout(TIMEOUT_SECONDS), connect(url, proxy=None) as websocket:
-        await websocket.send(CONNECT_PREFIX + json.dumps({"token": member.session_token}))
-        await receive_packet(websocket, CONNECT_PREFIX)
-        yield websocket
-
-
-async def receive_packet(websocket, prefix):
-    return await anext(packet async for packet in websocket if packet.startswith(prefix))
-
-
 async def test_malformed_event_is_refused_as_invalid(pair, connect_socket):
     socket = await connect_socket(pair.first)
 
@@ -86,25 +63,20 @@ async def test_malformed_handshake_is_refused_as_unauthorized(server_url):
 
 
 @pytest.mark.parametrize("packet", MALFORMED_PACKETS)
-async def test_malformed_packet_does_not_affect_the_next_event(server_url, pair, packet):
-    async with open_raw_socket(server_url, pair.first) as websocket:
+async def test_malformed_packet_does_not_affect_the_next_event(pair, packet):
+    async with open_raw_socket(pair.first) as websocket:
         await websocket.send(packet)
-        await websocket.send(
-            EVENT_PREFIX + json.dumps(["message:send", {"templateId": QUESTION_ID}])
-        )
-        await receive_packet(websocket, ACK_PREFIX)
+        await emit_template(websocket, QUESTION_ID)
 
     messages = (await get_thread(pair.second, pair.match_id))["messages"]
     assert [message["templateId"] for message in messages] == [QUESTION_ID, "wave", "wave"]
 
 
 @pytest.mark.parametrize("frame", ["", "hello"])
-async def test_frame_without_a_packet_type_closes_only_its_socket(
-    server_url, pair, connect_socket, frame
-):
+async def test_frame_without_a_packet_type_closes_only_its_socket(pair, connect_socket, frame):
     other_socket = await connect_socket(pair.first)
 
-    async with open_raw_socket(server_url, pair.first) as websocket:
+    async with open_raw_socket(pair.first) as websocket:
         await websocket.send(frame)
         await websocket.wait_closed()
 

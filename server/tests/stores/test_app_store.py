@@ -41,7 +41,7 @@ def build_error_response(error_code):
 
 
 @pytest.fixture
-def verifier(store_verifiers):
+def store_verifier(store_verifiers):
     return store_verifiers[Store.APP_STORE]
 
 
@@ -58,18 +58,18 @@ def sandbox_route(respx_mock):
 
 
 @pytest.mark.parametrize("account_token", [str(DECISION_ID), str(DECISION_ID).upper()])
-async def test_valid_transaction_is_verified(verifier, production_route, account_token):
+async def test_valid_transaction_is_verified(store_verifier, production_route, account_token):
     production_route.mock(build_transaction_response(appAccountToken=account_token))
 
-    purchase = await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+    purchase = await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
 
     assert purchase == VerifiedPurchase(TRANSACTION_ID, DECISION_ID, PurchaseEnvironment.PRODUCTION)
 
 
-async def test_request_is_signed_with_the_in_app_purchase_key(verifier, production_route):
+async def test_request_is_signed_with_the_in_app_purchase_key(store_verifier, production_route):
     production_route.mock(build_transaction_response())
 
-    await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+    await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
 
     bearer_token = jwt.decode_complete(
         production_route.calls.last.request.headers["Authorization"].removeprefix("Bearer "),
@@ -88,12 +88,12 @@ async def test_request_is_signed_with_the_in_app_purchase_key(verifier, producti
     ],
 )
 async def test_sandbox_transaction_is_verified(
-    verifier, production_route, sandbox_route, production_response
+    store_verifier, production_route, sandbox_route, production_response
 ):
     production_route.mock(production_response)
     sandbox_route.mock(build_transaction_response(environment="Sandbox"))
 
-    purchase = await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+    purchase = await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
 
     assert purchase.environment is PurchaseEnvironment.SANDBOX
 
@@ -112,32 +112,32 @@ async def test_sandbox_transaction_is_verified(
     ],
 )
 async def test_invalid_transaction_is_refused(
-    verifier, production_route, overrides, expected_message
+    store_verifier, production_route, overrides, expected_message
 ):
     production_route.mock(build_transaction_response(**overrides))
 
     with pytest.raises(PurchaseRefusedError, match=expected_message):
-        await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+        await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
 
 
-async def test_unknown_transaction_is_pending(verifier):
+async def test_unknown_transaction_is_pending(store_verifier):
     with pytest.raises(PurchasePendingError):
-        await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+        await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
 
 
 @pytest.mark.parametrize("purchase_id", ["", "fake-purchase", "../history/1", "1?a=b", "1\n"])
-async def test_malformed_id_is_refused_without_a_request(verifier, respx_mock, purchase_id):
+async def test_malformed_id_is_refused_without_a_request(store_verifier, respx_mock, purchase_id):
     with pytest.raises(PurchaseRefusedError):
-        await verifier.verify_purchase(purchase_id, DECISION_ID)
+        await store_verifier.verify_purchase(purchase_id, DECISION_ID)
 
     assert respx_mock.calls.call_count == 0
 
 
-async def test_id_that_the_store_calls_invalid_is_refused(verifier, production_route):
+async def test_id_that_the_store_calls_invalid_is_refused(store_verifier, production_route):
     production_route.mock(build_error_response(4000006))
 
     with pytest.raises(PurchaseRefusedError):
-        await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+        await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
 
 
 @pytest.mark.parametrize(
@@ -154,16 +154,16 @@ async def test_id_that_the_store_calls_invalid_is_refused(verifier, production_r
         pytest.param(httpx.ConnectError("refused"), id="connection error"),
     ],
 )
-async def test_unusable_response_is_an_outage(verifier, production_route, outcome):
+async def test_unusable_response_is_an_outage(store_verifier, production_route, outcome):
     production_route.side_effect = [outcome]
 
     with pytest.raises(StoreUnavailableError):
-        await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+        await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
 
 
-async def test_stalled_request_is_an_outage(verifier, production_route, store_settings):
+async def test_stalled_request_is_an_outage(store_verifier, production_route, store_settings):
     store_settings.store_timeout_seconds = 0.01
     production_route.side_effect = lambda request: asyncio.Event().wait()
 
     with pytest.raises(StoreUnavailableError, match="STORE_TIMEOUT_SECONDS"):
-        await verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)
+        await store_verifier.verify_purchase(TRANSACTION_ID, DECISION_ID)

@@ -37,7 +37,7 @@ def build_error_response(status_code, reason):
 
 
 @pytest.fixture
-def verifier(store_verifiers):
+def store_verifier(store_verifiers):
     return store_verifiers[Store.GOOGLE_PLAY]
 
 
@@ -52,25 +52,25 @@ def purchase_route(respx_mock):
     return route.respond(json=VALID_PURCHASE)
 
 
-async def test_valid_purchase_is_verified(verifier):
-    purchase = await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+async def test_valid_purchase_is_verified(store_verifier):
+    purchase = await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
     assert purchase == VerifiedPurchase(PURCHASE_TOKEN, DECISION_ID, PurchaseEnvironment.PRODUCTION)
 
 
-async def test_license_tester_purchase_is_a_sandbox_purchase(verifier, purchase_route):
+async def test_license_tester_purchase_is_a_sandbox_purchase(store_verifier, purchase_route):
     purchase_route.respond(json=VALID_PURCHASE | {"purchaseType": 0})
 
-    purchase = await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+    purchase = await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
     assert purchase.environment is PurchaseEnvironment.SANDBOX
 
 
-async def test_unpaid_purchase_is_pending(verifier, purchase_route):
+async def test_unpaid_purchase_is_pending(store_verifier, purchase_route):
     purchase_route.respond(json=VALID_PURCHASE | {"purchaseState": 2})
 
     with pytest.raises(PurchasePendingError):
-        await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+        await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
 
 @pytest.mark.parametrize(
@@ -83,11 +83,11 @@ async def test_unpaid_purchase_is_pending(verifier, purchase_route):
         pytest.param("quantity", 2, id="two kits"),
     ],
 )
-async def test_invalid_purchase_is_refused(verifier, purchase_route, field_name, value):
+async def test_invalid_purchase_is_refused(store_verifier, purchase_route, field_name, value):
     purchase_route.respond(json=VALID_PURCHASE | {field_name: value})
 
     with pytest.raises(PurchaseRefusedError, match=field_name):
-        await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+        await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
 
 @pytest.mark.parametrize(
@@ -99,11 +99,11 @@ async def test_invalid_purchase_is_refused(verifier, purchase_route, field_name,
         pytest.param(410, "purchaseTokenNoLongerValid", id="expired"),
     ],
 )
-async def test_invalid_token_is_refused(verifier, purchase_route, status_code, reason):
+async def test_invalid_token_is_refused(store_verifier, purchase_route, status_code, reason):
     purchase_route.mock(build_error_response(status_code, reason))
 
     with pytest.raises(PurchaseRefusedError):
-        await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+        await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
 
 @pytest.mark.parametrize(
@@ -117,36 +117,36 @@ async def test_invalid_token_is_refused(verifier, purchase_route, status_code, r
         pytest.param(httpx.ConnectError("refused"), id="connection error"),
     ],
 )
-async def test_unusable_response_is_an_outage(verifier, purchase_route, outcome):
+async def test_unusable_response_is_an_outage(store_verifier, purchase_route, outcome):
     purchase_route.side_effect = [outcome]
 
     with pytest.raises(StoreUnavailableError):
-        await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+        await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
 
-async def test_stalled_request_is_an_outage(verifier, purchase_route, store_settings):
+async def test_stalled_request_is_an_outage(store_verifier, purchase_route, store_settings):
     store_settings.store_timeout_seconds = 0.01
     purchase_route.side_effect = lambda request: asyncio.Event().wait()
 
     with pytest.raises(StoreUnavailableError, match="TimeoutError"):
-        await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+        await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
 
-async def test_rejected_service_account_is_an_outage(verifier, oauth_route):
+async def test_rejected_service_account_is_an_outage(store_verifier, oauth_route):
     oauth_route.respond(400, json={"error": "invalid_grant"})
 
     with pytest.raises(StoreUnavailableError):
-        await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+        await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
 
-async def test_purchase_token_stays_one_path_segment(verifier, purchase_route):
-    await verifier.verify_purchase("../a?b#c:consume", DECISION_ID)
+async def test_purchase_token_stays_one_path_segment(store_verifier, purchase_route):
+    await store_verifier.verify_purchase("../a?b#c:consume", DECISION_ID)
 
     assert purchase_route.calls.last.request.url == f"{TOKENS_URL}..%2Fa%3Fb%23c%3Aconsume"
 
 
-async def test_assertion_is_signed_with_the_service_account_key(verifier, oauth_route):
-    await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+async def test_assertion_is_signed_with_the_service_account_key(store_verifier, oauth_route):
+    await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
     claims = jwt.decode(
         dict(parse_qsl(oauth_route.calls.last.request.content.decode()))["assertion"],
@@ -159,21 +159,21 @@ async def test_assertion_is_signed_with_the_service_account_key(verifier, oauth_
 
 @pytest.mark.parametrize(("expires_in", "expected_request_count"), [(3599, 1), (30, 2)])
 async def test_access_token_is_cached_until_it_nears_expiry(
-    verifier, oauth_route, expires_in, expected_request_count
+    store_verifier, oauth_route, expires_in, expected_request_count
 ):
     oauth_route.respond(json={"access_token": "access-1", "expires_in": expires_in})
 
-    await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
-    await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+    await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+    await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
     assert oauth_route.call_count == expected_request_count
 
 
-async def test_rejected_access_token_is_replaced(verifier, oauth_route, purchase_route):
+async def test_rejected_access_token_is_replaced(store_verifier, oauth_route, purchase_route):
     purchase_route.side_effect = [httpx.Response(401), httpx.Response(200, json=VALID_PURCHASE)]
     with pytest.raises(StoreUnavailableError):
-        await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+        await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
-    await verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
+    await store_verifier.verify_purchase(PURCHASE_TOKEN, DECISION_ID)
 
     assert oauth_route.call_count == 2
