@@ -8,7 +8,10 @@ import { API_PORT, DATABASE_URL } from './addresses';
 const PORT = API_PORT + 1;
 const START_TIMEOUT_MS = 120_000;
 
-/** A second development server, with its own port and database, that a test can kill. */
+/**
+ * A second development server, with its own port and database, that a test can kill.
+ * Both are fixed, so only one spec file can use it.
+ */
 export function createServerProcess() {
   let child: ChildProcess | null = null;
 

@@ -9,7 +9,7 @@ interface RoomRefusal {
 function describeMissingMatch(reason: string): RoomRefusal {
   return {
     title: 'A room needs an active twin',
-    message: `${reason} Your kit is complete without a room, and keeps it for later.`,
+    message: `${reason} Your kit keeps its room for later.`,
   };
 }
 

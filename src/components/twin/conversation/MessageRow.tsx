@@ -17,7 +17,7 @@ export interface MessageContext {
   catalogue: Catalogue;
   /** The content of the journey card. A room has none. */
   journeys?: Journeys;
-  /** Omitted when the conversation takes no more replies. */
+  /** Omitted while a reply is being chosen, and in a closed room. */
   onReply?: (question: TwinMessage) => void;
 }
 

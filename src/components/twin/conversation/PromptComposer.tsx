@@ -1,5 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import type { Catalogue, Room } from '@/services/api/twinTypes';
@@ -11,11 +11,17 @@ import { TemplatePicker } from './TemplatePicker';
 interface PromptComposerProps {
   room: Room;
   catalogue: Catalogue;
+  isPickerOpen: boolean;
+  onPickerToggle: (isOpen: boolean) => void;
 }
 
 /** The buyer's composer. It proposes the prompts in the order in which a decision unfolds. */
-export function PromptComposer({ room, catalogue }: PromptComposerProps): ReactElement {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+export function PromptComposer({
+  room,
+  catalogue,
+  isPickerOpen,
+  onPickerToggle,
+}: PromptComposerProps): ReactElement {
   const unsentPrompts = room.promptIds
     .filter((id) => !room.messages.some(({ templateId }) => templateId === id))
     .map((id) => ({ id, text: getTemplateText(catalogue, id) }));
@@ -40,14 +46,14 @@ export function PromptComposer({ room, catalogue }: PromptComposerProps): ReactE
         caption="Each can be sent once"
         options={unsentPrompts}
         defaultOptionId={unsentPrompts.at(0)?.id}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => onPickerToggle(false)}
       />
     );
   }
 
   return (
     <ComposerBar caption="Your twin replies in their own time.">
-      <Button icon={ListChecks} label="Choose a prompt" onPress={() => setIsPickerOpen(true)} />
+      <Button icon={ListChecks} label="Choose a prompt" onPress={() => onPickerToggle(true)} />
     </ComposerBar>
   );
 }

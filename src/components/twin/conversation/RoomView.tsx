@@ -2,8 +2,10 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { Divider } from '@/components/RowGroup';
 import { useIsHeightCompact } from '@/hooks/twin/useIsHeightCompact';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Catalogue, Room, TwinMessage } from '@/services/api/twinTypes';
@@ -17,6 +19,7 @@ import { RoomProgress } from './RoomProgress';
 import { UnansweredNotice } from './UnansweredNotice';
 import { MatchIllustration } from '../MatchIllustration';
 
+const PRIVACY_TITLE = 'Inputs not shared';
 const CLOSED_TEXT = 'This room is closed. Your thread stays open.';
 
 const INTRODUCTIONS: Record<Room['role'], { title: string; message: string }> = {
@@ -30,14 +33,21 @@ const INTRODUCTIONS: Record<Room['role'], { title: string; message: string }> = 
   },
 };
 
-function PrivacyBanner(): ReactElement {
+function PrivacyNotice(): ReactElement {
+  const isHeightCompact = useIsHeightCompact();
   return (
-    <Banner
-      tone="positive"
-      icon={LockKeyhole}
-      title="Inputs not shared"
-      message="Pay, hours and the kit stay out of this room."
-    />
+    <View style={isHeightCompact ? styles.privacyBadge : styles.privacyBanner}>
+      {isHeightCompact ? (
+        <Badge tone="positive" icon={LockKeyhole} label={PRIVACY_TITLE} />
+      ) : (
+        <Banner
+          tone="positive"
+          icon={LockKeyhole}
+          title={PRIVACY_TITLE}
+          message="Pay, hours and the kit stay out of this room."
+        />
+      )}
+    </View>
   );
 }
 
@@ -48,7 +58,7 @@ interface RoomViewProps {
 }
 
 export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): ReactElement {
-  const isBannerPinned = !useIsHeightCompact();
+  const [isChoosingPrompt, setIsChoosingPrompt] = useState(false);
   const [replyTargetId, setReplyTargetId] = useState<number | null>(null);
   const unansweredPrompts = room.messages.filter(({ awaitsReply }) => awaitsReply);
   const replyTarget = unansweredPrompts.find(({ id }) => id === replyTargetId);
@@ -61,7 +71,16 @@ export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): React
 
   function renderComposer(): ReactElement {
     if (!isOpen) return <ComposerBar caption={CLOSED_TEXT} />;
-    if (room.role === 'buyer') return <PromptComposer room={room} catalogue={catalogue} />;
+    if (room.role === 'buyer') {
+      return (
+        <PromptComposer
+          room={room}
+          catalogue={catalogue}
+          isPickerOpen={isChoosingPrompt}
+          onPickerToggle={setIsChoosingPrompt}
+        />
+      );
+    }
     if (replyTarget) {
       return (
         <ReplyPicker
@@ -72,7 +91,7 @@ export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): React
       );
     }
     return (
-      <ComposerBar caption="Your twin sends the prompts. Replies are always free.">
+      <ComposerBar caption="Your twin leads. Replies are always free.">
         <UnansweredNotice
           catalogue={catalogue}
           unansweredQuestions={unansweredPrompts}
@@ -84,27 +103,21 @@ export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): React
 
   return (
     <>
-      {isBannerPinned && (
-        <View style={styles.pinnedBanner}>
-          <PrivacyBanner />
-        </View>
-      )}
+      <PrivacyNotice />
       <RoomProgress room={room} onCloseRoom={onCloseRoom} />
+      <Divider />
       <MessageList
         messages={[...room.messages].reverse()}
         catalogue={catalogue}
-        onReply={isOpen ? openReplyPicker : undefined}
+        onReply={isOpen && !replyTarget ? openReplyPicker : undefined}
         header={
-          <View style={styles.listHeader}>
-            {!isBannerPinned && <PrivacyBanner />}
-            {isOpen && room.messages.length === 0 && (
-              <EmptyState
-                tone="model"
-                illustration={<MatchIllustration scene="matched" size="compact" />}
-                {...INTRODUCTIONS[room.role]}
-              />
-            )}
-          </View>
+          isOpen && room.messages.length === 0 && !isChoosingPrompt ? (
+            <EmptyState
+              tone="model"
+              illustration={<MatchIllustration scene="matched" size="compact" />}
+              {...INTRODUCTIONS[room.role]}
+            />
+          ) : undefined
         }
       />
       {renderComposer()}
@@ -113,10 +126,10 @@ export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): React
 }
 
 const styles = StyleSheet.create({
-  pinnedBanner: {
+  privacyBanner: {
     paddingTop: spacing.cardPadding,
     paddingBottom: spacing.extraSmall,
     paddingHorizontal: spacing.screenPadding,
   },
-  listHeader: { gap: spacing.cardGap },
+  privacyBadge: { alignItems: 'center', paddingTop: spacing.small },
 });

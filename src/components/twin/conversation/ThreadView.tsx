@@ -97,7 +97,7 @@ export function ThreadView({ match, journeys }: ThreadViewProps): ReactElement {
         messages={messages}
         catalogue={catalogue}
         journeys={journeys}
-        onReply={openReplyPicker}
+        onReply={replyTarget ? undefined : openReplyPicker}
         onOldestReached={loadEarlierMessages}
         header={
           threadQuery.hasNextPage ? (
