@@ -11,7 +11,7 @@ const DEBOUNCE_DELAY_MS = 400;
  */
 export function useDebouncedForm<Form extends ParseResultStore<unknown>>(form: Form): Form {
   return useMemo(() => {
-    function subscribe(listener: () => void): () => void {
+    function subscribeListener(listener: () => void): () => void {
       let timer: ReturnType<typeof setTimeout> | undefined;
       const unsubscribe = form.subscribe(() => {
         clearTimeout(timer);
@@ -22,6 +22,6 @@ export function useDebouncedForm<Form extends ParseResultStore<unknown>>(form: F
         unsubscribe();
       };
     }
-    return { ...form, subscribe };
+    return { ...form, subscribe: subscribeListener };
   }, [form]);
 }
