@@ -27,7 +27,7 @@ test('a new user on monthly pay in Jakarta reads and saves an offer in Singapore
   await getButton(page, 'Start from national averages').click();
 
   // S$71,400 is Rp 899,860,079, divided by 3.4 to 1.91, less Rp 292,500,000.
-  const expectedMoney = /^−IDR\s27,835,271 to \+IDR\s178,630,932$/;
+  const expectedMoney = /^−IDR\s27,900,000 to \+IDR\s178,700,000$/;
   await expect(getText(page, 'The money could go either way')).toBeVisible();
   await expect(page.getByLabel(expectedMoney)).toBeVisible();
   await expect(getText(page, 'no verified data')).toBeVisible();

@@ -21,7 +21,7 @@ export function getMidpoint(estimate: Estimate): number {
  * Applies `combine` to every pair of ends and keeps the extremes. The result is a single value only
  * when both inputs are. `combine` must be monotonic in each argument.
  */
-export function combineEstimates(
+function combineEstimates(
   first: Estimate,
   second: Estimate,
   combine: (firstValue: number, secondValue: number) => number,

@@ -8,6 +8,7 @@ import { roundEstimate } from './rounding';
 export const HIDDEN_AMOUNT = '••••';
 export const MINUS_SIGN = '−';
 export const PERCENT_FRACTION_DIGITS = 1;
+const MONEY_RANGE_SIGNIFICANT_DIGITS = 3;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Every method takes a single value or a range. A range is rounded outward, as in "73 to 98". */
@@ -47,6 +48,16 @@ function getMoneyOptions(currency: string, fractionDigits: number): NumberStyle[
   };
 }
 
+/** Rounds a money range outward to about three significant digits: it rests on assumptions. */
+function coarsenMoneyRange(amount: Estimate): Estimate {
+  if (typeof amount === 'number') return amount;
+  const digitCounts = [amount.min, amount.max].map((bound) => Math.abs(bound).toFixed(0).length);
+  // Both ends share one step, and an end near zero does not make that step finer.
+  const digitCount = Math.max(Math.min(...digitCounts), Math.max(...digitCounts) - 1);
+  const droppedDigitCount = digitCount - MONEY_RANGE_SIGNIFICANT_DIGITS;
+  return droppedDigitCount > 0 ? roundEstimate(amount, -droppedDigitCount) : amount;
+}
+
 export function createFormatter(languageTag: string): Formatter {
   function formatEstimate(
     estimate: Estimate,
@@ -54,7 +65,8 @@ export function createFormatter(languageTag: string): Formatter {
   ): string {
     const numberFormat = getNumberFormat(languageTag, options);
     const fractionDigits = options.maximumFractionDigits + (options.style === 'percent' ? 2 : 0);
-    const rounded = roundEstimate(estimate, fractionDigits);
+    const displayed = options.style === 'currency' ? coarsenMoneyRange(estimate) : estimate;
+    const rounded = roundEstimate(displayed, fractionDigits);
     const bounds = typeof rounded === 'number' ? [rounded] : [rounded.min, rounded.max];
     return bounds
       .map((bound) => getSign(bound, hasPlusSign) + numberFormat.format(Math.abs(bound)))

@@ -36,6 +36,14 @@ test('rounds a range outward', () => {
   expect(formatter.formatNumber({ min: 73.9, max: 97.1 })).toBe('73 to 98');
 });
 
+test.each([
+  [{ min: 1_425_842, max: 1_901_124 }, '$1,420,000 to $1,910,000'],
+  [{ min: -12, max: 178_630_932 }, '−$100,000 to $178,700,000'],
+  [{ min: 137.4, max: 244.5 }, '$137 to $245'],
+])('rounds the money range %j outward to %s', (range, text) => {
+  expect(formatter.formatWholeMoney(range, 'USD')).toBe(text);
+});
+
 test('signs both ends of a range that spans zero', () => {
   expect(formatter.formatMoneyChange({ min: -10.2, max: 20.2 }, 'USD')).toBe('−$11 to +$21');
 });
