@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import { isPointRange } from '@/calculations/estimate';
 import { calculateOfferResult } from '@/calculations/offer';
@@ -13,7 +13,7 @@ import { LowConfidenceBanner } from '@/components/place/LowConfidenceBanner';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { getPlace } from '@/data/places';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDebouncedForm } from '@/hooks/useDebouncedForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type LiveForm, useParsedValues } from '@/hooks/useLiveForm';
 import { useNextStep } from '@/hooks/useNextStep';
@@ -22,7 +22,6 @@ import {
   describeOfferHeadline,
   listOfferAssumptions,
   OFFER_FIELD_NAMES,
-  summarizeOffer,
 } from '@/text/offer';
 import { describeExchangeRate, describeLowConfidence, WIDENED_RANGE_NOTE } from '@/text/place';
 import { RAISE_OMISSIONS } from '@/text/raiseAssumptions';
@@ -33,9 +32,8 @@ import { MoneyTimeCards } from './MoneyTimeCards';
 import { OfferLifeHourCard } from './OfferLifeHourCard';
 
 const TITLE = 'Money and time';
-const modelBadge = <ModelBadge />;
 
-const OfferReading = memo(function OfferReading({
+function OfferReading({
   terms,
   baseline,
 }: {
@@ -50,11 +48,10 @@ const OfferReading = memo(function OfferReading({
     terms.placeId === baseline.homePlaceId
       ? null
       : describeLowConfidence(getPlace(terms.placeId), getPlace(baseline.homePlaceId));
-  useAnnouncement(summarizeOffer(result, baseline.currency, formatter));
 
   return (
     <>
-      <Section title={TITLE} accessory={modelBadge}>
+      <Section title={TITLE} accessory={<ModelBadge />}>
         <AppText role="heading" variant="heading">
           {describeOfferHeadline(result)}
         </AppText>
@@ -79,17 +76,21 @@ const OfferReading = memo(function OfferReading({
       </Section>
     </>
   );
-});
+}
 
 interface OfferResultSectionProps {
   form: LiveForm<OfferValues, OfferTerms>;
   baseline: Baseline;
 }
 
-function MissingResult({ form }: Pick<OfferResultSectionProps, 'form'>): ReactElement {
-  const nextStep = useDeferredValue(useNextStep(form, OFFER_FIELD_NAMES));
+export function OfferResultSection({ form, baseline }: OfferResultSectionProps): ReactElement {
+  const debouncedForm = useDebouncedForm(form);
+  const terms = useParsedValues(debouncedForm);
+  const nextStep = useNextStep(debouncedForm, OFFER_FIELD_NAMES);
+  if (terms) return <OfferReading terms={terms} baseline={baseline} />;
+
   return (
-    <Section title={TITLE} accessory={modelBadge}>
+    <Section title={TITLE} accessory={<ModelBadge />}>
       <EmptyState
         illustration={<DialIcon isOutline size={64} />}
         title="No result yet"
@@ -97,10 +98,4 @@ function MissingResult({ form }: Pick<OfferResultSectionProps, 'form'>): ReactEl
       />
     </Section>
   );
-}
-
-export function OfferResultSection({ form, baseline }: OfferResultSectionProps): ReactElement {
-  // Deferred, so that the cards never delay the field or OfferSummaryBar.
-  const terms = useDeferredValue(useParsedValues(form));
-  return terms ? <OfferReading terms={terms} baseline={baseline} /> : <MissingResult form={form} />;
 }

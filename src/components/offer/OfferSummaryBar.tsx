@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 
 import { calculateOfferResult } from '@/calculations/offer';
 import { SummaryBar, SummaryFigure } from '@/components/decision/SummaryBar';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type ParseResultStore, useParsedValues } from '@/hooks/useLiveForm';
 import { getChangeColor } from '@/text/change';
 import { formatEstimatedChange } from '@/text/estimateDirection';
+import { summarizeOffer } from '@/text/offer';
 import type { Baseline } from '@/types/baseline';
 import type { OfferTerms } from '@/types/offer';
 
@@ -18,6 +20,7 @@ export function OfferSummaryBar({ form, baseline }: OfferSummaryBarProps): React
   const formatter = useFormatter();
   const terms = useParsedValues(form);
   const result = terms ? calculateOfferResult(terms, baseline) : undefined;
+  useAnnouncement(result && summarizeOffer(result, baseline.currency, formatter));
 
   return (
     <SummaryBar>
