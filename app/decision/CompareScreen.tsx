@@ -1,30 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { createBaseline } from '@/calculations/baseline';
 import { isCompleteDecision } from '@/calculations/comparison';
 import { DialIcon } from '@/components/artwork/DialIcon';
-import { Button } from '@/components/Button';
 import { Comparison } from '@/components/compare/Comparison';
 import { ToolCards } from '@/components/decide/ToolCards';
 import { EmptyState } from '@/components/EmptyState';
 import { HideAmountsButton } from '@/components/HideAmountsButton';
+import { IncomePrompt } from '@/components/place/IncomePrompt';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { decisionStore } from '@/store/decisionStore';
 import { useProfile } from '@/store/profileStore';
 
 function MissingIncome(): ReactElement {
-  const navigation = useNavigation();
   return (
-    <EmptyState
-      tone="accent"
+    <IncomePrompt
       illustration={<DialIcon size={96} />}
       title="Start with today"
       message="Decisions are compared with your current pay and hours. Add them once, and they stay on this phone."
-    >
-      <Button label="Add your income" onPress={() => navigation.navigate('Income')} />
-    </EmptyState>
+    />
   );
 }
 
@@ -32,7 +27,7 @@ function MissingDecisions(): ReactElement {
   return (
     <>
       <EmptyState
-        illustration={<DialIcon size={96} color="muted" isOutline />}
+        illustration={<DialIcon size={96} />}
         title="Nothing to compare yet"
         message="Finish and save a raise or an offer to see it beside today, in money and in time."
       />

@@ -4,7 +4,7 @@ import { colors } from '@/theme';
 import { layOutRaiseBreakdown } from '@/utils/raiseBreakdownLayout';
 
 import { fitFigureSize } from './fitText';
-import { html, type Markup } from './markup';
+import { type Markup, renderHtml } from './markup';
 import { PDF_TONE_COLORS } from './toneColors';
 
 const CHART_WIDTH = 360;
@@ -33,7 +33,7 @@ export function renderBreakdownChart(
     const figure = formatter.formatPercentChange(change);
     const cornerRadii = bar.isNegative ? '0 0 7px 7px' : '7px 7px 0 0';
     const fontSize = fitFigureSize(figure, CHART_WIDTH / steps.length, MAX_LABEL_SIZE);
-    return html`<div
+    return renderHtml`<div
         class="bar"
         style="left: ${bar.x}px; top: ${bar.y}px; width: ${bar.width}px; height: ${bar.height}px; border-radius: ${cornerRadii}; background: ${index === 0 ? colors.accentDeep : color}"
       ></div>
@@ -45,10 +45,10 @@ export function renderBreakdownChart(
   });
   const arrows = connectors.map(
     ({ linePath, arrowheadPath }) =>
-      html`<path d="${linePath}" stroke-dasharray="3 4" /><path d="${arrowheadPath}" />`,
+      renderHtml`<path d="${linePath}" stroke-dasharray="3 4" /><path d="${arrowheadPath}" />`,
   );
 
-  return html`<div class="bar-chart">
+  return renderHtml`<div class="bar-chart">
       <svg
         width="${CHART_WIDTH}"
         height="${height}"
@@ -61,6 +61,6 @@ export function renderBreakdownChart(
       ${barShapes}
     </div>
     <div class="bar-labels">
-      ${steps.map(({ label, caption }) => html`<p><strong>${label}</strong><br />${caption}</p>`)}
+      ${steps.map(({ label, caption }) => renderHtml`<p><strong>${label}</strong><br />${caption}</p>`)}
     </div>`;
 }

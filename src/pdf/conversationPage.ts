@@ -10,7 +10,7 @@ import { describeScenarios, type ScenarioText, SCRIPT_LABELS } from '@/text/kit/
 import type { Kit } from '@/types/kit';
 
 import { fitFigureSize, fitFontSize } from './fitText';
-import { html, type Markup, renderEmphasis } from './markup';
+import { type Markup, renderEmphasis, renderHtml } from './markup';
 import type { PageLayout } from './pageLayout';
 import {
   LIST_INDENT,
@@ -29,7 +29,7 @@ const MAX_USER_TEXT_SIZE = 13;
 const BLANK_PLAN_STEPS = ['', '', '', '', ''];
 
 function renderScenario(scenario: ScenarioText, textWidth: number): Markup {
-  return html`<article class="panel scenario">
+  return renderHtml`<article class="panel scenario">
     <div class="split">
       <h3>${scenario.label}</h3>
       <span class="figure">${scenario.headlineRaise}</span>
@@ -48,7 +48,7 @@ function renderScenario(scenario: ScenarioText, textWidth: number): Markup {
 function renderScenarios(context: KitContext, contentWidth: number): Markup {
   const scenarios = describeScenarios(context);
   const columnWidth = (contentWidth + SCENARIO_GAP) / scenarios.length - SCENARIO_GAP;
-  return html`<section>
+  return renderHtml`<section>
     <h2>Three modelled scenarios, a year before tax</h2>
     <div class="scenarios">
       ${scenarios.map((scenario) => renderScenario(scenario, columnWidth - 2 * SCENARIO_PADDING))}
@@ -57,7 +57,7 @@ function renderScenarios(context: KitContext, contentWidth: number): Markup {
 }
 
 function renderQuestion({ text }: EvidenceQuestion, index: number, note: string): Markup {
-  return html`<li>
+  return renderHtml`<li>
     <span class="numeral">${QUESTION_NUMERALS[index] ?? ''}</span>
     <h3>${text}</h3>
     <p class="user-text" dir="auto">${note}</p>
@@ -87,7 +87,7 @@ export function renderConversationPage(context: KitContext, kit: Kit, layout: Pa
   const steps = writtenSteps.length > 0 ? writtenSteps : BLANK_PLAN_STEPS;
   const fontSize = fitUserTextSize(questions.map(getNote), steps, layout);
 
-  return html`${renderScenarios(context, layout.contentWidth)}
+  return renderHtml`${renderScenarios(context, layout.contentWidth)}
     <section class="list questions" style="font-size: ${fontSize}px">
       <h2>Evidence questions</h2>
       <ol>
@@ -97,7 +97,7 @@ export function renderConversationPage(context: KitContext, kit: Kit, layout: Pa
     <section class="list plan" style="font-size: ${fontSize}px">
       <h2>Your plan</h2>
       <ol>
-        ${steps.map((step) => html`<li class="user-text" dir="auto">${step}</li>`)}
+        ${steps.map((step) => renderHtml`<li class="user-text" dir="auto">${step}</li>`)}
       </ol>
     </section>`;
 }

@@ -7,7 +7,7 @@ import { listRaiseAssumptions, RAISE_OMISSIONS } from '@/text/raiseAssumptions';
 import { renderBreakdownChart } from './breakdownChart';
 import { fitFigureSize, fitFontSize } from './fitText';
 import { renderLadderChart } from './ladderChart';
-import { html, type Markup, renderEmphasis } from './markup';
+import { type Markup, renderEmphasis, renderHtml } from './markup';
 import type { PageLayout } from './pageLayout';
 
 const TITLE_HEIGHT = 48;
@@ -22,7 +22,7 @@ function renderTitle(
   width: number,
 ): Markup {
   const fontSize = fitFontSize([name], { width, height: TITLE_HEIGHT }, 32);
-  return html`<section>
+  return renderHtml`<section>
     <h1 style="font-size: ${fontSize}px"><bdi>${name}</bdi></h1>
     <p class="subtitle">${describeRaiseTerms(terms, currency, formatter)}</p>
   </section>`;
@@ -32,14 +32,14 @@ function renderThreshold(context: KitContext): Markup {
   const { amount, unit, summary, timeAlternatives, afterInflation } = describeThreshold(context);
   const sentences = [summary, timeAlternatives, afterInflation].filter((text) => text !== null);
   const fontSize = fitFigureSize(amount, THRESHOLD_FIGURE_WIDTH, 42);
-  return html`<section class="panel threshold">
+  return renderHtml`<section class="panel threshold">
     <div class="threshold-figure">
       <h2>Your threshold</h2>
       <strong class="figure" style="font-size: ${fontSize}px">${amount}</strong>
       <p>${unit}</p>
     </div>
     <div class="threshold-text">
-      ${sentences.map((text) => html`<p>${renderEmphasis(text)}</p>`)}
+      ${sentences.map((text) => renderHtml`<p>${renderEmphasis(text)}</p>`)}
     </div>
   </section>`;
 }
@@ -53,19 +53,20 @@ function renderMetrics({ offerResult, currency, formatter }: KitContext): Markup
     'Time a year': formatter.formatHoursChange(offerResult.annualHoursChange),
   };
   return Object.entries(metrics).map(
-    ([label, value]) => html`<p class="split">${label}<strong class="figure">${value}</strong></p>`,
+    ([label, value]) =>
+      renderHtml`<p class="split">${label}<strong class="figure">${value}</strong></p>`,
   );
 }
 
 function renderAssumptions({ terms, formatter }: KitContext): Markup {
   const entries = listRaiseAssumptions(terms, formatter).map(
     ({ label, value }) =>
-      html`<div>
+      renderHtml`<div>
         <dt>${label}</dt>
         <dd><strong>${value}</strong></dd>
       </div>`,
   );
-  return html`<section>
+  return renderHtml`<section>
     <h2>Assumptions and method</h2>
     <div class="panel assumptions">
       <dl>${entries}</dl>
@@ -84,7 +85,7 @@ export function renderFiguresPage(
   layout: PageLayout,
 ): Markup {
   const { contentWidth, contentHeight } = layout;
-  return html`${renderTitle(context, decisionName, contentWidth)} ${renderThreshold(context)}
+  return renderHtml`${renderTitle(context, decisionName, contentWidth)} ${renderThreshold(context)}
     <div class="breakdown">
       <section>
         <h2>What the offer comes to</h2>

@@ -5,7 +5,7 @@ import { LOGO_SVG } from '@/utils/logoSvg';
 
 import { renderConversationPage } from './conversationPage';
 import { renderFiguresPage } from './figuresPage';
-import { html, type Markup } from './markup';
+import { type Markup, renderHtml } from './markup';
 import { calculatePageLayout } from './pageLayout';
 import type { PaperSize } from './paperSize';
 import { renderStyles } from './styles';
@@ -19,7 +19,7 @@ interface KitPdfOptions {
 }
 
 function renderPage(content: Markup, dateText: string, pageLabel: string): Markup {
-  return html`<div class="page">
+  return renderHtml`<div class="page">
     <header>
       ${{ source: LOGO_SVG }}
       <span class="wordmark">Wagedial</span>
@@ -49,7 +49,7 @@ export function createKitPdf(options: KitPdfOptions): PdfDocument {
   const pages = contents.map((content, index) =>
     renderPage(content, dateText, `Page ${index + 1} of ${contents.length}`),
   );
-  const { source } = html`<!doctype html>
+  const { source } = renderHtml`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />

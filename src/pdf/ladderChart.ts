@@ -8,31 +8,31 @@ import {
   type LadderLayout,
 } from '@/utils/ladderLayout';
 
-import { html, type Markup } from './markup';
+import { type Markup, renderHtml } from './markup';
 import { PDF_TONE_COLORS } from './toneColors';
 
 function renderAxis(layout: LadderLayout, height: number): Markup {
   const labels = layout.tickLabels.map(
     ({ text, x, y, fontSize }) =>
-      html`<text x="${x}" y="${y}" font-size="${fontSize}">${text}</text>`,
+      renderHtml`<text x="${x}" y="${y}" font-size="${fontSize}">${text}</text>`,
   );
   const segments = layout.axisSegments.map(
-    ({ tone, path }) => html`<path d="${path}" stroke="${PDF_TONE_COLORS[tone]}" />`,
+    ({ tone, path }) => renderHtml`<path d="${path}" stroke="${PDF_TONE_COLORS[tone]}" />`,
   );
   const connectors = layout.markers.map(
     ({ tone, connectorPath }) =>
-      html`<path d="${connectorPath}" stroke="${PDF_TONE_COLORS[tone]}" />`,
+      renderHtml`<path d="${connectorPath}" stroke="${PDF_TONE_COLORS[tone]}" />`,
   );
   const markers = layout.markers.map(
     ({ tone, y, radius }) =>
-      html`<circle
+      renderHtml`<circle
         cx="${LADDER_AXIS_X}"
         cy="${y}"
         r="${radius}"
         fill="${PDF_TONE_COLORS[tone]}"
       />`,
   );
-  return html`<svg width="${LADDER_WIDTH}" height="${height}">
+  return renderHtml`<svg width="${LADDER_WIDTH}" height="${height}">
     <path d="${layout.ticksPath}" stroke="${colors.pdfTextSecondary}" stroke-opacity="0.5" />
     <g text-anchor="end" fill="${colors.pdfTextSecondary}">${labels}</g>
     <g stroke-width="4" stroke-opacity="0.5">${segments}</g>
@@ -46,13 +46,13 @@ export function renderLadderChart(context: KitContext, height: number): Markup {
   const layout = calculateLadderLayout(rows, height, context.formatter.formatPercentChange);
   const items = rows.map(
     ({ label, lifeHour, amount, tone }) =>
-      html`<li class="${tone}">
+      renderHtml`<li class="${tone}">
         <strong>${label}</strong>
         <span class="figure">${lifeHour}</span>
         <strong class="figure" style="color: ${PDF_TONE_COLORS[tone]}">${amount}</strong>
       </li>`,
   );
-  return html`<div class="ladder">
+  return renderHtml`<div class="ladder">
     ${renderAxis(layout, height)}
     <ol>
       ${items}

@@ -13,14 +13,14 @@ function serializeValue(value: MarkupValue): string {
   return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** A template tag that escapes every interpolated string. Prettier formats a tag of this name. */
-export function html(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
+/** A template tag that escapes every interpolated string. */
+export function renderHtml(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
   const parts = literals.map((literal, index) => literal + serializeValue(values[index] ?? ''));
   return { source: parts.join('') };
 }
 
 export function renderEmphasis(markedText: string): Markup[] {
   return splitEmphasis(markedText).map(({ text, isStrong }) =>
-    isStrong ? html`<strong>${text}</strong>` : html`${text}`,
+    isStrong ? renderHtml`<strong>${text}</strong>` : renderHtml`${text}`,
   );
 }
