@@ -6,7 +6,7 @@ import { getNumberFormat } from './numberFormat';
 import { roundEstimate } from './rounding';
 
 export const HIDDEN_AMOUNT = '••••';
-export const MINUS_SIGN = '−';
+const MINUS_SIGN = '−';
 export const PERCENT_FRACTION_DIGITS = 1;
 const MONEY_RANGE_SIGNIFICANT_DIGITS = 3;
 const NO_BREAK_SPACE = '\u00A0';
