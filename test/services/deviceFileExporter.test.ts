@@ -28,7 +28,7 @@ function writeTemporaryFile(fileName: string, content: string) {
 
 async function sharePdfWithContent(content: string) {
   const uri = writeTemporaryFile('printed.pdf', content);
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri, numberOfPages: 2 });
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri, numberOfPages: 2, base64: btoa(content) });
   await deviceFileExporter.sharePdf(A4_DOCUMENT);
 }
 
@@ -76,7 +76,7 @@ test('a print failure rejects without opening the share sheet', async () => {
 });
 
 test('an image is shared from the cache directory under a fixed name', async () => {
-  jest.mocked(captureRef).mockResolvedValue(writeTemporaryFile('captured.png', 'png'));
+  jest.mocked(captureRef).mockResolvedValue(btoa('png'));
 
   await deviceFileExporter.shareImage({ current: null });
 

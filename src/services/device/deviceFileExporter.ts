@@ -14,13 +14,14 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
-/** Returns the new URI. File names are fixed, so that they reveal nothing about the content. */
-async function moveToExportDirectory(sourceUri: string, fileName: string): Promise<string> {
+/** Returns the file's URI. File names are fixed, so that they reveal nothing about the content. */
+function writeExportedFile(fileName: string, base64: string): string {
   const directory = getExportDirectory();
   directory.create({ idempotent: true });
-  const destination = new File(directory, fileName);
-  await new File(sourceUri).move(destination, { overwrite: true });
-  return destination.uri;
+  const file = new File(directory, fileName);
+  file.create({ overwrite: true });
+  file.write(base64, { encoding: 'base64' });
+  return file.uri;
 }
 
 /** The print web view on iOS cannot load local files, so a font is passed as a data URL. */
@@ -32,8 +33,8 @@ async function readFontAsDataUrl(asset: Asset): Promise<string> {
 
 export const deviceFileExporter: FileExporter = {
   async shareImage(viewRef) {
-    const capturedUri = await captureRef(viewRef, { format: 'png' });
-    const uri = await moveToExportDirectory(capturedUri, 'Wagedial.png');
+    const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
+    const uri = writeExportedFile('Wagedial.png', base64);
     await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 
@@ -43,8 +44,13 @@ export const deviceFileExporter: FileExporter = {
       width,
       height,
       textZoom: PDF_TEXT_ZOOM_PERCENT,
+      base64: true,
     });
-    const uri = await moveToExportDirectory(printedFile.uri, 'Wagedial-Decision-Kit.pdf');
+    // Expo Go on Android prints outside the project's sandbox, so the file cannot be moved.
+    const temporaryFile = new File(printedFile.uri);
+    if (temporaryFile.exists) temporaryFile.delete();
+    if (printedFile.base64 === undefined) throw new Error('printToFileAsync returned no base64');
+    const uri = writeExportedFile('Wagedial-Decision-Kit.pdf', printedFile.base64);
     await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
