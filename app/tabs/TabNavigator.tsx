@@ -31,6 +31,16 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const twinBadgeCount = useTwinBadgeCount();
 
+  function openTab(name: keyof TabParamList, index: number): void {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, label, icon }, index) => (
@@ -40,7 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           icon={icon}
           isSelected={state.index === index}
           badgeCount={name === 'Twin' ? twinBadgeCount : 0}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => openTab(name, index)}
         />
       ))}
     </View>
