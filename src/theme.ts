@@ -14,6 +14,7 @@ export const colors = {
   textSecondary: '#B9C0D6',
   textMuted: '#9AA4C0',
   textOnAccent: '#1A1405',
+  textSelection: '#EAC47359',
 
   accent: '#EAC473',
   accentBright: '#FAE7B4',

@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.small,
     paddingHorizontal: spacing.medium,
+    // Android clips all content of a rounded view whose `borderWidth` changes to undefined.
+    borderWidth: 0,
     borderRadius: radii.control,
     overflow: 'hidden',
   },

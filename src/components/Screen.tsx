@@ -32,6 +32,8 @@ export function Screen({
     <View style={screenStyles.screen}>
       {header}
       <ScrollView
+        // Otherwise it takes the first tap in a child modal whose keyboard is open.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[screenStyles.scrollArea, !footer && { paddingBottom: bottomInset }]}
       >
         {hero}

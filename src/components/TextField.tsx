@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import {
+  Platform,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -12,6 +13,9 @@ import { colors, fonts, sizes, spacing } from '@/theme';
 
 import { getMaxFontScale } from './AppText';
 import { Field, type FieldProps, fieldStyles } from './Field';
+
+/** iOS makes the highlight translucent itself; Android draws the color as given. */
+const SELECTION_COLOR = Platform.OS === 'android' ? colors.textSelection : colors.accent;
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** Content inside the box, before the text. */
@@ -68,11 +72,17 @@ export function TextField({
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={colors.accent}
+          cursorColor={colors.accent}
           maxFontSizeMultiplier={getMaxFontScale('subheading')}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
+            // iOS applies `selectTextOnFocus` to `focus()`, but not to a tap on the text.
+            if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+              inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+            }
             onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -26,3 +26,7 @@ test('half of the progress draws half of the hours', () => {
     buildDayArcs({ workHours: 4, commuteHours: 1 }, 1),
   );
 });
+
+test('the work arc is not empty before the animation starts', () => {
+  expect(buildDayArcs({ workHours: 8, commuteHours: 0.5 }, 0).work).toContain('A');
+});

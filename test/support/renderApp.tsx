@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { createTestServices } from './createTestServices';
 import { buildStorageEntries, type StoredData } from './storedData';
 import { App } from '../../app/App';
 
 jest.useFakeTimers();
+
+// The preset's mock of TextInput lacks this method.
+Object.assign(TextInput.prototype, { setSelection: jest.fn() });
 
 /** Runs pending promises and timers. The default covers modal animations and announcements. */
 export async function advanceTimers(milliseconds = 700) {

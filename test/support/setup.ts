@@ -4,6 +4,10 @@ import { useStorageStatus } from '@/store/storageStatusStore';
 
 import { setDeviceLocale } from './deviceLocale';
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./MockModal').MockModal,
+}));
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );

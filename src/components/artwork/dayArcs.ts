@@ -5,6 +5,8 @@ export const RING_WIDTH = 11;
 export const DEGREES_PER_HOUR = 15;
 
 const GAP_ANGLE = 1.2;
+/** iOS fills the whole dial with the gradient of a stroke whose path is empty. */
+const MIN_WORK_ANGLE = 0.1;
 /** Each half of the ring stops short of 180°, because an arc of 360° draws nothing. */
 const MAX_ANGLE = 179.9;
 
@@ -26,7 +28,7 @@ interface DayArcs {
 export function buildDayArcs({ workHours, commuteHours }: DayHours, progress: number): DayArcs {
   'worklet';
   const halfAnglePerHour = (DEGREES_PER_HOUR / 2) * progress;
-  const workEnd = Math.min(workHours * halfAnglePerHour, MAX_ANGLE);
+  const workEnd = Math.min(Math.max(workHours * halfAnglePerHour, MIN_WORK_ANGLE), MAX_ANGLE);
   const commuteStart = workEnd + GAP_ANGLE;
   const commuteEnd = Math.min(commuteStart + commuteHours * halfAnglePerHour, MAX_ANGLE);
   const restStart = commuteEnd + GAP_ANGLE;
