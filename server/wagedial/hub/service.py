@@ -9,8 +9,8 @@ from wagedial.hub.schemas import CurrentMatch, HubResponse, OpenRoom
 from wagedial.matches.models import Match, MatchState
 from wagedial.messages.history import count_questions_to_answer
 from wagedial.messages.quotas import WAVE_RULE, get_question_rule, get_quota
-from wagedial.rooms.lifecycle import find_open_room
 from wagedial.rooms.models import Room
+from wagedial.rooms.queries import find_open_room
 from wagedial.safety.queries import is_suspended
 
 ENDED_NOTICE_DURATION = timedelta(days=7)

@@ -25,8 +25,8 @@ from wagedial.messages.quotas import WAVE_RULE, consume_quota, get_question_rule
 from wagedial.messages.schemas import MessageResponse, build_message_response
 from wagedial.realtime.publishing import PublishingSession
 from wagedial.rooms.errors import NotRoomBuyerError, RoomNotOpenError
-from wagedial.rooms.lifecycle import find_open_room
 from wagedial.rooms.models import Room
+from wagedial.rooms.queries import find_open_room
 
 WAVE_TEMPLATE_ID = "wave"
 JOURNEY_TEMPLATE_ID = "journey"

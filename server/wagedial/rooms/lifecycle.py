@@ -1,21 +1,11 @@
 """State changes of a room, in a locked match. Each queues its events; the caller commits."""
 
-from uuid import UUID
-
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from wagedial.matches.models import Match
 from wagedial.purchases.models import Purchase
 from wagedial.realtime.publishing import PublishingSession
 from wagedial.rooms.models import Room, RoomState
+from wagedial.rooms.queries import find_open_room
 from wagedial.rooms.schemas import RoomStateEvent
-
-
-async def find_open_room(db_session: AsyncSession, match_id: UUID) -> Room | None:
-    return await db_session.scalar(
-        select(Room).where(Room.match_id == match_id, Room.state == RoomState.OPEN)
-    )
 
 
 async def create_room(db_session: PublishingSession, match: Match, purchase: Purchase) -> Room:

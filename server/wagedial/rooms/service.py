@@ -17,8 +17,9 @@ from wagedial.rooms.errors import (
     RoomAlreadyUsedError,
     RoomNotFoundError,
 )
-from wagedial.rooms.lifecycle import close_open_room, create_room, find_open_room
+from wagedial.rooms.lifecycle import close_open_room, create_room
 from wagedial.rooms.models import Room, RoomState
+from wagedial.rooms.queries import find_open_room
 
 
 async def open_room(db_session: PublishingSession, user_id: UUID, kit_id: UUID) -> Room:
