@@ -11,7 +11,7 @@ const LAYERS = [
   ['./src/forms', './src/text', './src/pdf'],
   ['./src/store', './src/services'],
   ['./src/calculations', './src/data', './src/utils'],
-  ['./src/types'],
+  ['./src/types', './src/theme.ts'],
 ];
 
 const layerZones = LAYERS.slice(1).map((target, index) => ({

@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { profileStore } from '@/store/profileStore';
+import { useIsOnboarded } from '@/store/profileStore';
 import { colors } from '@/theme';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -35,7 +35,7 @@ const navigationTheme: Theme = {
 };
 
 export function RootNavigator(): ReactElement {
-  const isOnboarded = profileStore.useStore((state) => state.profile !== null);
+  const isOnboarded = useIsOnboarded();
 
   return (
     <NavigationContainer theme={navigationTheme}>

@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
 import { FormScreen } from '@/components/FormScreen';
 import { HideAmountsButton } from '@/components/HideAmountsButton';
-import { IncomePrompt } from '@/components/place/IncomePrompt';
+import { IncomePrompt } from '@/components/IncomePrompt';
 import { LowConfidenceBanner } from '@/components/place/LowConfidenceBanner';
 import { BuyingPowerCard } from '@/components/placeDetail/BuyingPowerCard';
 import { DestinationEstimate } from '@/components/placeDetail/DestinationEstimate';

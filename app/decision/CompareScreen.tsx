@@ -7,7 +7,7 @@ import { Comparison } from '@/components/compare/Comparison';
 import { ToolCards } from '@/components/decide/ToolCards';
 import { EmptyState } from '@/components/EmptyState';
 import { HideAmountsButton } from '@/components/HideAmountsButton';
-import { IncomePrompt } from '@/components/place/IncomePrompt';
+import { IncomePrompt } from '@/components/IncomePrompt';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { decisionStore } from '@/store/decisionStore';

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 
 import { createBaseline } from '@/calculations/baseline';
 import { DialIcon } from '@/components/artwork/DialIcon';
+import { IncomePrompt } from '@/components/IncomePrompt';
 import { OfferEditor } from '@/components/offer/OfferEditor';
-import { IncomePrompt } from '@/components/place/IncomePrompt';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { createDecisionBase, useDecision } from '@/store/decisionStore';

@@ -13,8 +13,8 @@ import { ShareCard } from '@/components/share/ShareCard';
 import { StackHeader } from '@/components/StackHeader';
 import { useShareCardText } from '@/hooks/useShareCardText';
 import { useServices } from '@/providers/servicesContext';
+import { playHaptic } from '@/services/haptics';
 import type { ScreenProps } from '@/types/navigation';
-import { playHaptic } from '@/utils/haptics';
 
 export function ShareScreen({ route: { params: subject } }: ScreenProps<'Share'>): ReactElement {
   const { fileExporter } = useServices();

@@ -9,10 +9,10 @@ import { SavedIncomeNotice } from '@/components/home/SavedIncomeNotice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { getPlace } from '@/data/places';
+import { playHaptic } from '@/services/haptics';
 import { updateProfile, useProfile } from '@/store/profileStore';
 import type { ScreenProps } from '@/types/navigation';
 import type { HomeSetup } from '@/types/profile';
-import { playHaptic } from '@/utils/haptics';
 
 export function HomeSettingsScreen({ navigation }: ScreenProps<'HomeSettings'>): ReactElement {
   const profile = useProfile();

@@ -9,7 +9,7 @@ import { MethodLimitsCard } from '@/components/onboarding/MethodLimitsCard';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { useFormatter } from '@/hooks/useFormatter';
-import { DECISION_TOPICS, listIncomeTopics, listPlaceTopics } from '@/text/methodFormulas';
+import { listDecisionTopics, listIncomeTopics, listPlaceTopics } from '@/text/methodFormulas';
 import { SOURCE_TOPICS } from '@/text/methodSources';
 
 export function MethodScreen(): ReactElement {
@@ -23,7 +23,7 @@ export function MethodScreen(): ReactElement {
       <MethodLimitsCard />
       <MethodSection title="Your income" topics={listIncomeTopics(formatter)} />
       <MethodSection title="Places" topics={listPlaceTopics(formatter)} />
-      <MethodSection title="Decisions" topics={DECISION_TOPICS} />
+      <MethodSection title="Decisions" topics={listDecisionTopics(formatter)} />
       <MethodSection title="Data sources" topics={SOURCE_TOPICS} />
       <InputLimits />
       <Footnote>Wagedial version {Constants.expoConfig?.version}</Footnote>

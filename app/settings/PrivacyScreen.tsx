@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { BulletRow } from '@/components/BulletRow';
-import { Card, CardInset } from '@/components/Card';
+import { BulletList } from '@/components/BulletList';
+import { Card } from '@/components/Card';
 import { FeatureRow } from '@/components/FeatureRow';
 import { IconTile } from '@/components/IconTile';
 import { RowCard } from '@/components/RowGroup';
@@ -15,7 +15,9 @@ import { PRIVACY_TOPICS } from '@/components/settings/privacyTopics';
 import { StackHeader } from '@/components/StackHeader';
 import { spacing } from '@/theme';
 
-const COMMITMENTS = ['No ads', 'No sale of financial data', 'No cross-app tracking'];
+const COMMITMENTS = ['No ads', 'No sale of financial data', 'No cross-app tracking'].map(
+  (text) => ({ icon: Check, text }),
+);
 
 export function PrivacyScreen(): ReactElement {
   return (
@@ -30,13 +32,7 @@ export function PrivacyScreen(): ReactElement {
             Every calculation happens here, with no account and no connection.
           </AppText>
         </View>
-        <CardInset style={styles.commitments}>
-          {COMMITMENTS.map((commitment) => (
-            <BulletRow key={commitment} icon={Check} iconColor="positive" color="textPrimary">
-              {commitment}
-            </BulletRow>
-          ))}
-        </CardInset>
+        <BulletList items={COMMITMENTS} iconColor="positive" color="textPrimary" />
       </Card>
       {PRIVACY_TOPICS.map(({ title, tone, statements }) => (
         <Section key={title} title={title}>
@@ -54,5 +50,4 @@ export function PrivacyScreen(): ReactElement {
 const styles = StyleSheet.create({
   summary: { gap: spacing.cardPadding, padding: spacing.screenPadding },
   heading: { gap: 6 },
-  commitments: { gap: spacing.small },
 });

@@ -2,9 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { buildDecisionProfile } from '../../test/support/decisionFactories';
 import { buildRaiseDecision } from '../../test/support/factories';
-import { getButton, getField, getText, openApp, openTab } from '../support/app';
+import { fillFields, getButton, getField, getText, openApp, openTab } from '../support/app';
 import { openKitDetail } from '../support/kitDetail';
-import { fillFields } from '../support/raise';
 
 test('a user duplicates a raise, edits the copy and compares the two', async ({ page }) => {
   await openApp(page, { profile: buildDecisionProfile(), decisions: [buildRaiseDecision()] });

@@ -1,8 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getButton, getText } from '../support/app';
+import { getButton, getText, openDecision } from '../support/app';
 import { BUY_LABEL } from '../support/purchases';
-import { openDecision } from '../support/raise';
 
 async function operatePanel(page: Page, settingValues: string[], actionLabel: string) {
   await getButton(page, 'Development panel').click();

@@ -1,9 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { buildProfile } from '../../test/support/factories';
-import { getButton, getText, openApp } from '../support/app';
+import { fillFields, getButton, getText, openApp } from '../support/app';
 import { completeOnboarding } from '../support/onboarding';
-import { fillFields } from '../support/raise';
 
 test('a fresh install leads to an empty My View without numbers', async ({ page }) => {
   await openApp(page);

@@ -2,10 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { buildProfile } from '../../test/support/factories';
 import { buildOfferDecision } from '../../test/support/placeFactories';
-import { getButton, getField, getText, openApp, openTab } from '../support/app';
+import { getButton, getField, getText, openApp, openDecision, openTab } from '../support/app';
 import { completeOnboarding } from '../support/onboarding';
 import { choosePlace, getPlaceSearchField, openOfferReader, openPlace } from '../support/places';
-import { openDecision } from '../support/raise';
 
 test('a new user on monthly pay in Jakarta reads and saves an offer in Singapore', async ({
   page,

@@ -2,11 +2,11 @@ import { expect, type Page, type Request, test } from '@playwright/test';
 
 import { signIn } from '../support/account';
 import { API_URL, PREVIEW_URL } from '../support/addresses';
-import { getButton, getField, getText, openApp } from '../support/app';
+import { fillFields, getButton, getField, getText, openApp } from '../support/app';
 import { completeOnboarding } from '../support/onboarding';
 import { openOfferReader, openPlace } from '../support/places';
 import { buyKit, openKitPurchase, restorePurchases } from '../support/purchases';
-import { fillFields, openRaiseTest } from '../support/raise';
+import { openRaiseTest } from '../support/raise';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 

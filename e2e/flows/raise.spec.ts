@@ -1,9 +1,9 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getButton, getField, getText, openApp } from '../support/app';
+import { fillFields, getButton, getField, getText, openApp, openDecision } from '../support/app';
 import { findLayoutFaults } from '../support/layoutFaults';
 import { completeOnboarding } from '../support/onboarding';
-import { fillFields, openDecision, openRaiseTest } from '../support/raise';
+import { openRaiseTest } from '../support/raise';
 
 async function openFirstIncomeForm(page: Page, placeName: string) {
   await openApp(page);

@@ -9,8 +9,7 @@ import {
   buildProfile,
   buildRaiseDecision,
 } from '../../test/support/factories';
-import { getButton, getText, openApp } from '../support/app';
-import { openDecision } from '../support/raise';
+import { getButton, getText, openApp, openDecision } from '../support/app';
 import { downloadShareCard } from '../support/share';
 
 async function hashSharedImage(context: BrowserContext, grossIncome: number) {

@@ -1,9 +1,8 @@
 import { test } from '@playwright/test';
 
 import { buildIncome, buildPay, buildProfile } from '../../test/support/factories';
-import { getButton, openApp } from '../support/app';
+import { fillFields, getButton, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { fillFields } from '../support/raise';
 
 test('first income in an unprofiled home', async ({ page }) => {
   const profile = buildProfile({

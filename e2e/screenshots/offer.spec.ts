@@ -2,10 +2,9 @@ import { test } from '@playwright/test';
 
 import { buildIncome, buildPay, buildProfile } from '../../test/support/factories';
 import { buildJakartaProfile, buildOfferDecision } from '../../test/support/placeFactories';
-import { getButton, getField, openApp } from '../support/app';
+import { getButton, getField, openApp, openDecision } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { choosePlace, getPlaceSearchField, openOfferReader } from '../support/places';
-import { openDecision } from '../support/raise';
 
 const income = buildIncome({ pay: buildPay(50_000) });
 

@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 import { buildProfile } from '../../test/support/factories';
 import { getButton, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { chooseHomePlace } from '../support/onboarding';
+import { choosePlace } from '../support/places';
 
 test('onboarding', async ({ page }) => {
   await openApp(page);
@@ -16,10 +16,10 @@ test('onboarding', async ({ page }) => {
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'home-setup-empty');
 
-  await chooseHomePlace(page, 'New York');
+  await choosePlace(page, 'Home place', 'New York');
   await captureScreen(page, 'home-setup');
 
-  await chooseHomePlace(page, 'Ho Chi Minh');
+  await choosePlace(page, 'Home place', 'Ho Chi Minh');
   await captureScreen(page, 'home-setup-unprofiled');
 
   await getButton(page, 'Go to My View').click();
@@ -32,7 +32,7 @@ test('home settings', async ({ page }) => {
   await getButton(page, 'Home, currency and household').click();
   await captureScreen(page, 'home-settings');
 
-  await chooseHomePlace(page, 'Berlin');
+  await choosePlace(page, 'Home place', 'Berlin');
   await captureScreen(page, 'home-settings-new-country');
 
   await getButton(page, /^Currency:/).click();

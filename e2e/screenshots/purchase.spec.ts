@@ -7,15 +7,9 @@ import {
   buildRaiseTerms,
 } from '../../test/support/factories';
 import { signIn } from '../support/account';
-import { getButton, getText } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { getButton, getText, openDecision } from '../support/app';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { BUY_LABEL, openKitPurchase, presetDevSettings, PURCHASES_URL } from '../support/purchases';
-import { openDecision } from '../support/raise';
-
-async function captureCheckout(page: Page, name: string, expectedText: string) {
-  await expect(getText(page, expectedText)).toBeVisible();
-  await captureScreen(page, `purchase-${name}`);
-}
 
 async function startPurchase(page: Page) {
   await openKitPurchase(page);
@@ -28,11 +22,11 @@ test('before a payment', async ({ page, context }) => {
   await captureScreen(page, 'purchase-signed-out');
 
   await signIn(page);
-  await captureCheckout(page, 'price', BUY_LABEL);
+  await captureWithText(page, BUY_LABEL, 'purchase-price');
 
   await getButton(page, 'Hide amounts').click();
   await context.setOffline(true);
-  await captureCheckout(page, 'offline-amounts-hidden', 'Offline — try again later');
+  await captureWithText(page, 'Offline — try again later', 'purchase-offline-amounts-hidden');
 });
 
 test('unavailable, with long values and unchanged time', async ({ page }) => {
@@ -43,7 +37,7 @@ test('unavailable, with long values and unchanged time', async ({ page }) => {
   });
   const name = 'Promotion to regional head of customer operations in Jakarta';
   await openKitPurchase(page, buildRaiseDecision({ name, currency: 'IDR', terms }));
-  await captureCheckout(page, 'unavailable-long', 'Not available in your region.');
+  await captureWithText(page, 'Not available in your region.', 'purchase-unavailable-long');
 });
 
 for (const [purchaseOutcome, expectedText] of [
@@ -55,15 +49,15 @@ for (const [purchaseOutcome, expectedText] of [
   test(`outcome ${purchaseOutcome}`, async ({ page }) => {
     await presetDevSettings(page, { purchaseOutcome });
     await startPurchase(page);
-    await captureCheckout(page, purchaseOutcome, expectedText);
+    await captureWithText(page, expectedText, `purchase-${purchaseOutcome}`);
   });
 }
 
 test('in progress, then timed out', async ({ page }) => {
   await page.route(PURCHASES_URL, () => undefined);
   await startPurchase(page);
-  await captureCheckout(page, 'in-progress', 'Completing your purchase…');
-  await captureCheckout(page, 'delayed', 'Your payment is safe');
+  await captureWithText(page, 'Completing your purchase…', 'purchase-in-progress');
+  await captureWithText(page, 'Your payment is safe', 'purchase-delayed');
 });
 
 test('returning to a pending purchase', async ({ page }) => {
@@ -73,5 +67,5 @@ test('returning to a pending purchase', async ({ page }) => {
 
   await page.reload();
   await openDecision(page, 'Team lead raise');
-  await captureCheckout(page, 'pending-reopened', 'Waiting for approval');
+  await captureWithText(page, 'Waiting for approval', 'purchase-pending-reopened');
 });

@@ -10,9 +10,9 @@ import {
   buildRaiseDecision,
   buildRaiseTerms,
 } from '../../test/support/factories';
-import { getButton, getText, openApp } from '../support/app';
+import { fillFields, getButton, getText, openApp, openDecision } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { fillFields, openDecision, openRaiseTest } from '../support/raise';
+import { openRaiseTest } from '../support/raise';
 
 test('without an income', async ({ page }) => {
   await openApp(page, {

@@ -1,9 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { buildProfile, buildRaiseDecision } from '../../test/support/factories';
-import { getButton, getText, openApp } from '../support/app';
+import { getButton, getText, openApp, openDecision } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { openDecision } from '../support/raise';
 import { downloadShareCard } from '../support/share';
 
 const decision = buildRaiseDecision();

@@ -1,19 +1,14 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { buildIncome, buildPay, buildProfile } from '../../test/support/factories';
 import { buildOptedOutHub, JOURNEY_BAND } from '../../test/support/twinFactories';
 import { getButton, getText, openApp, openTab } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { type ApiMember, getOptInSwitch, openHub, selectOption, test } from '../support/twin';
 
 const HUB_URL = '**/twin/match';
 const TWIN_BAND = { incomeBand: 10, region: 'Latin America', careerStage: 'senior' } as const;
 const storedData = { profile: buildProfile() };
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(getText(page, text)).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function createPendingMatch(member: ApiMember, twin: ApiMember) {
   await member.apiClient.optIn(JOURNEY_BAND);

@@ -34,3 +34,16 @@ export function getText(page: Page, text: string | RegExp) {
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
+
+/** Fills each field by its label, and leaves it. */
+export async function fillFields(page: Page, textByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await getField(page, label).fill(text);
+    await getField(page, label).blur();
+  }
+}
+
+export async function openDecision(page: Page, name: string) {
+  await openTab(page, 'Decide');
+  await getButton(page, new RegExp(`^${name}`)).click();
+}

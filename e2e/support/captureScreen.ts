@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getText } from './app';
 import { findLayoutFaults } from './layoutFaults';
 import { buildScaledTextCss, setFontScale } from './textScale';
 
@@ -65,4 +66,10 @@ export async function captureScreen(page: Page, name: string) {
   await setFontScale(page, 1);
   await emulatePhone(LARGE_PHONE);
   await emulatePhone(MEDIUM_PHONE);
+}
+
+/** Waits for `text`, then captures the screen. */
+export async function captureWithText(page: Page, text: string, name: string) {
+  await expect(getText(page, text)).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -6,8 +6,7 @@ import { createPurchaseApi } from '@/services/api/purchaseApi';
 import { sendHttpRequest } from '@/services/api/sendRequest';
 
 import { API_URL } from './addresses';
-import { getButton, getText, openApp } from './app';
-import { openDecision } from './raise';
+import { getButton, getText, openApp, openDecision } from './app';
 import type { DevSettings } from '../../dev/devSettings';
 import { DEV_STORAGE_KEYS } from '../../dev/storageKeys';
 import { buildProfile, buildRaiseDecision } from '../../test/support/factories';

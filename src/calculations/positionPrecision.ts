@@ -2,7 +2,7 @@ import type { Estimate, NumberRange } from '@/types/estimate';
 
 import { getBounds, isRange } from './estimate';
 
-/** A range says nothing finer than this about either end of the distribution. */
+/** The display precision of a range at either tail, in percentile points. */
 export const RANGE_TAIL_PERCENT = 10;
 
 /** Returns the ends of `percentile` for display. A range inside a tail covers that whole tail. */

@@ -10,8 +10,8 @@ import {
   isLifeHourHeld,
 } from './threshold';
 
-const BALANCED_FACTOR = 1.03;
-const AMBITIOUS_FACTOR = 1.05;
+export const BALANCED_FACTOR = 1.03;
+export const AMBITIOUS_FACTOR = 1.05;
 const SIGNIFICANT_DIGITS = 3;
 
 function roundIncomeUp(income: Big.BigSource): number {

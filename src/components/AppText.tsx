@@ -1,21 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
+import { getMaxFontScale } from '@/hooks/useFontScale';
 import { type ColorName, colors, fonts, type TextVariant, typography } from '@/theme';
-
-const MAX_FONT_SCALE = 2;
-
-/** Large styles grow less than body text, as they do in both platforms' own type scales. */
-const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
-  display: 1.2,
-  title: 1.4,
-  heading: 1.6,
-  subheading: 1.8,
-};
-
-export function getMaxFontScale(variant: TextVariant): number {
-  return MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE;
-}
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -52,3 +52,8 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
 });
+
+/** Marks a figure that depends on a place without a profile. */
+export function UnverifiedBadge(): ReactElement {
+  return <Badge label="no verified data" tone="warning" />;
+}

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { type ColorName, typography } from '@/theme';
 
-import { AppText, getMaxFontScale } from './AppText';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 interface BulletRowProps {
@@ -21,7 +22,7 @@ export function BulletRow({
   color = 'textSecondary',
   children,
 }: BulletRowProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('bodyCompact'));
+  const fontScale = useFontScale('bodyCompact');
 
   return (
     <View style={styles.row}>

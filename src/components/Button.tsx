@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { type HapticEffect } from '@/services/haptics';
 import { type ColorName, colors, gradients, radii, sizes, spacing } from '@/theme';
-import type { HapticEffect } from '@/utils/haptics';
 
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';

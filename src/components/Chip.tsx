@@ -10,21 +10,13 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** `radio` for one choice among several chips, `checkbox` for an independent filter. */
-  role?: 'radio' | 'checkbox';
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({
-  label,
-  isSelected,
-  onPress,
-  role = 'radio',
-  style,
-}: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, style }: ChipProps): ReactElement {
   return (
     <Touchable
-      role={role}
+      role="radio"
       label={label}
       aria-checked={isSelected}
       haptic="selection"

@@ -4,8 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 
+import { playHaptic } from '@/services/haptics';
 import { describeError } from '@/text/errorText';
-import { playHaptic } from '@/utils/haptics';
 
 import { Banner } from './Banner';
 import { showToast } from './Toast';

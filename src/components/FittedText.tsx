@@ -1,17 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { typography } from '@/theme';
 import { estimateTextWidth } from '@/utils/estimateTextWidth';
 
-import { AppText, type AppTextProps, getMaxFontScale } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 
 interface FittedTextProps extends Omit<AppTextProps, 'children' | 'style'> {
   children: string;
@@ -30,7 +25,7 @@ export const FittedText = memo(function FittedText({
   ...textProps
 }: FittedTextProps): ReactElement {
   const { width, onLayout } = useLayoutWidth(Infinity);
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const fontScale = useFontScale(variant);
   const { fontSize, lineHeight, letterSpacing } = { letterSpacing: 0, ...typography[variant] };
   const fittedFontSize = Math.min(fontSize * fontScale, width / estimateTextWidth(children, 1));
 

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { type HapticEffect } from '@/services/haptics';
 import { type ColorName, sizes } from '@/theme';
-import type { HapticEffect } from '@/utils/haptics';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

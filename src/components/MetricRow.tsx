@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { SplitRow } from './SplitRow';
@@ -10,7 +10,6 @@ interface MetricRowProps {
   label: string;
   value: string;
   caption?: string;
-  valueColor?: ColorName;
 }
 
 /** A label and its value. A long value moves to its own line instead of being clipped. */
@@ -18,7 +17,6 @@ export const MetricRow = memo(function MetricRow({
   label,
   value,
   caption,
-  valueColor,
 }: MetricRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
@@ -26,7 +24,7 @@ export const MetricRow = memo(function MetricRow({
         <AppText variant="bodyCompact" color="textSecondary">
           {label}
         </AppText>
-        <AppText isFigure variant="bodyCompact" weight="semibold" color={valueColor}>
+        <AppText isFigure variant="bodyCompact" weight="semibold">
           {value}
         </AppText>
       </SplitRow>

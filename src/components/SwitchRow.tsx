@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { colors, durations, radii } from '@/theme';
+import { useTransitionDuration } from '@/hooks/useTransitionDuration';
+import { colors, radii } from '@/theme';
 
 import { RowContent, type RowContentProps, rowStyles } from './RowContent';
 import { Touchable } from './Touchable';
@@ -21,7 +22,7 @@ export function SwitchRow({
   isDisabled = false,
   ...content
 }: SwitchRowProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
+  const transitionDuration = useTransitionDuration();
 
   return (
     <Touchable
@@ -43,7 +44,7 @@ export function SwitchRow({
             {
               transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
               transitionProperty: 'transform',
-              transitionDuration: isMotionReduced ? 0 : durations.valueChange,
+              transitionDuration,
             },
           ]}
         />

@@ -9,9 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getMaxFontScale } from '@/hooks/useFontScale';
 import { colors, fonts, sizes, spacing } from '@/theme';
 
-import { getMaxFontScale } from './AppText';
 import { Field, type FieldProps, fieldStyles } from './Field';
 
 /** iOS makes the highlight translucent itself; Android draws the color as given. */

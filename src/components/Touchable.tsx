@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { type HapticEffect, playHaptic } from '@/services/haptics';
 import { durations } from '@/theme';
-import { type HapticEffect, playHaptic } from '@/utils/haptics';
 
 const PRESSED_SCALE = 0.98;
 const PRESSED_OPACITY = 0.8;

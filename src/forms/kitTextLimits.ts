@@ -1,3 +1,4 @@
+import { formatCount } from '@/text/count';
 import type { Kit } from '@/types/kit';
 
 // These three limits are what page two of the PDF holds. Longer text is still saved.
@@ -21,8 +22,7 @@ export function listPlanSteps(plan: string): string[] {
 
 function describeExcess(excessCount: number, unit: string): string | undefined {
   if (excessCount <= 0) return undefined;
-  const units = excessCount === 1 ? unit : `${unit}s`;
-  return `Saved, but ${excessCount} ${units} too long for the PDF.`;
+  return `Saved, but ${formatCount(excessCount, unit)} too long for the PDF.`;
 }
 
 function getLengthError(text: string, maxLength: number): string | undefined {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import * as v from 'valibot';
 
+import { formatCount } from '@/text/count';
 import type { NumberRange } from '@/types/estimate';
 import type { RangeValues } from '@/types/formValues';
 import type { NumberLocale } from '@/types/numberLocale';
@@ -10,7 +11,7 @@ import { roundNumber } from '@/utils/rounding';
 
 import type { NumberRule } from './limits';
 
-export type NumberSchema = v.GenericSchema<string, number>;
+type NumberSchema = v.GenericSchema<string, number>;
 
 function describeRule(rule: NumberRule, locale: NumberLocale): string {
   return rule.describeLimits(
@@ -21,10 +22,14 @@ function describeRule(rule: NumberRule, locale: NumberLocale): string {
 
 function describeFractionLimit(maxFractionDigits: number): string {
   if (maxFractionDigits === 0) return 'Enter a whole number.';
-  return `Use at most ${maxFractionDigits} decimal ${maxFractionDigits === 1 ? 'place' : 'places'}.`;
+  return `Use at most ${formatCount(maxFractionDigits, 'decimal place')}.`;
 }
 
-function describeError(error: DecimalInputError, rule: NumberRule, locale: NumberLocale): string {
+function describeInputError(
+  error: DecimalInputError,
+  rule: NumberRule,
+  locale: NumberLocale,
+): string {
   switch (error.code) {
     case 'empty':
       return rule.emptyMessage ?? describeRule(rule, locale);
@@ -59,7 +64,7 @@ export function createNumberSchema(rule: NumberRule, locale: NumberLocale): Numb
     v.rawTransform(({ dataset, addIssue, NEVER }) => {
       const result = parseDecimalInput(dataset.value, { decimalSeparator, maxFractionDigits });
       if ('error' in result) {
-        addIssue({ message: describeError(result.error, rule, locale) });
+        addIssue({ message: describeInputError(result.error, rule, locale) });
         return NEVER;
       }
       if (result.value < min || result.value > max) {

@@ -3,9 +3,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { usePurchaseManager } from '@/providers/purchaseManagerContext';
 import { useServices } from '@/providers/servicesContext';
 import { hasErrorCode } from '@/services/api/apiError';
+import { playHaptic } from '@/services/haptics';
 import { classifyDeliveryError } from '@/services/purchases/unfinishedPurchase';
 import { useIsPurchasePending } from '@/store/kitStore';
-import { playHaptic } from '@/utils/haptics';
 
 import { useIsOnline } from './useIsOnline';
 import { useUnfinishedPurchases } from './useUnfinishedPurchases';

@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 
 import type { ModalProps } from '@/components/ModalFrame';
 import { showToast } from '@/components/Toast';
+import { playHaptic } from '@/services/haptics';
 import type { Decision, DecisionTerms } from '@/types/decision';
-import { playHaptic } from '@/utils/haptics';
 import { isDeepEqual } from '@/utils/isDeepEqual';
 
 import { type ParseResultStore, useParseResult } from './useLiveForm';

@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 
 import type { RaiseValues } from '@/types/formValues';
 
-export type JobFieldPath =
+type JobFieldPath =
   | 'pay.period'
   | 'pay.paymentsPerYear'
   | 'weeklyHours'

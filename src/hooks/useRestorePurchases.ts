@@ -6,9 +6,9 @@ import { showErrorToast } from '@/components/ErrorNotice';
 import { showToast } from '@/components/Toast';
 import { usePurchaseManager } from '@/providers/purchaseManagerContext';
 import { hasErrorCode } from '@/services/api/apiError';
+import { playHaptic } from '@/services/haptics';
 import type { DeliveryResult } from '@/services/purchases/purchaseManager';
 import { formatCount } from '@/text/count';
-import { playHaptic } from '@/utils/haptics';
 
 import { UNFINISHED_PURCHASES_KEY } from './useUnfinishedPurchases';
 

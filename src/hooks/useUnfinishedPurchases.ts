@@ -5,7 +5,7 @@ import { showToast } from '@/components/Toast';
 import { usePurchaseManager } from '@/providers/purchaseManagerContext';
 import { ApiError } from '@/services/api/apiError';
 import type { UnfinishedPurchase } from '@/services/purchases/unfinishedPurchase';
-import { profileStore } from '@/store/profileStore';
+import { useIsOnboarded } from '@/store/profileStore';
 
 import { useSession } from './useSession';
 
@@ -18,13 +18,13 @@ function isDelayedByServer({ status, error }: UnfinishedPurchase): boolean {
 }
 
 /**
- * Delivers what the store still owes, and returns what remains. As a query, it runs at launch,
+ * Delivers unfinished purchases, and returns those that remain. As a query, it runs at launch,
  * after sign-in, on resume and on reconnect.
  */
 export function useUnfinishedPurchases(): UseQueryResult<UnfinishedPurchase[]> {
   const purchaseManager = usePurchaseManager();
   const isSignedIn = useSession() !== null;
-  const isOnboarded = profileStore.useStore((state) => state.profile !== null);
+  const isOnboarded = useIsOnboarded();
 
   async function recoverPurchases(): Promise<UnfinishedPurchase[]> {
     const { deliveredCount, unfinishedPurchases } = await purchaseManager.recoverPurchases();

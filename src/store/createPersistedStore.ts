@@ -5,7 +5,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { type LoadStatus, useStorageStatus } from './storageStatusStore';
 import { decodeDocument, encodeDocument } from './storedDocument';
 
-export const STORAGE_KEY_PREFIX = 'wagedial/';
+const STORAGE_KEY_PREFIX = 'wagedial/';
 
 interface PersistedStoreOptions<State> {
   name: string;
@@ -13,7 +13,7 @@ interface PersistedStoreOptions<State> {
   initialState: State;
 }
 
-export interface PersistedStore<State> {
+interface PersistedStore<State> {
   useStore: UseBoundStore<StoreApi<State>>;
   getState: () => State;
   getLoadStatus: () => LoadStatus;

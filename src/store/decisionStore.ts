@@ -25,8 +25,15 @@ export function createDecisionBase(
   return { id: randomUUID(), name, currency, isArchived: false, createdAt, updatedAt: createdAt };
 }
 
+export function findDecision(
+  decisionId: string | undefined,
+  state = decisionStore.getState(),
+): Decision | undefined {
+  return state.decisions.find(({ id }) => id === decisionId);
+}
+
 export function useDecision(decisionId: string | undefined): Decision | undefined {
-  return decisionStore.useStore((state) => state.decisions.find(({ id }) => id === decisionId));
+  return decisionStore.useStore((state) => findDecision(decisionId, state));
 }
 
 /** Replaces the decision with the same ID, or adds it at the start of the list. */

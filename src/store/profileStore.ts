@@ -40,6 +40,10 @@ export const profileStore = createPersistedStore<{ profile: Profile | null }>({
   initialState: { profile: null },
 });
 
+export function useIsOnboarded(): boolean {
+  return profileStore.useStore((state) => state.profile !== null);
+}
+
 function requireProfile(profile: Profile | null): Profile {
   if (profile === null) throw new Error('profile is null: onboarding is not complete');
   return profile;

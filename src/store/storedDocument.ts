@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 /** The version of every stored document. docs/development.md describes how to change it. */
-export const STORED_DATA_VERSION = 1;
+const STORED_DATA_VERSION = 1;
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -9,8 +9,7 @@ const envelopeSchema = v.pipe(
   v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() }),
 );
 
-export type DecodedDocument<Data> =
-  { status: 'ready'; data: Data } | { status: 'unreadable' | 'newer' };
+type DecodedDocument<Data> = { status: 'ready'; data: Data } | { status: 'unreadable' | 'newer' };
 
 export function encodeDocument(data: unknown): string {
   return JSON.stringify({ version: STORED_DATA_VERSION, data });

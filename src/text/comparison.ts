@@ -83,8 +83,3 @@ export function listComparisonNotes(jobs: ComparedJob[], formatter: Formatter): 
     ),
   ].filter((note) => note !== false);
 }
-
-/** Splits a formatted range into its two lines: "$20" and "to $25". A single value is one line. */
-export function splitRangeText(text: string): string[] {
-  return text.split(/ (?=to )/);
-}

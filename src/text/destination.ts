@@ -9,8 +9,6 @@ import type { Formatter } from '@/utils/formatter';
 import { getEstimateDirection } from './estimateDirection';
 import { PAY_PERIOD_UNITS } from './pay';
 
-export const NO_RESULT = '–';
-
 const BUYING_POWER_SCALE_NOTE = '100 is what median US take-home pay buys.';
 
 export function describeTaxBasis(taxRate: number, formatter: Formatter): string {

@@ -13,6 +13,16 @@ export function roundModelledPay(pay: Estimate): Estimate {
   return roundEstimate(pay, PAY_SIGNIFICANT_DIGITS - digitCount);
 }
 
+/** Formats the span from the lowest lower quartile to the highest upper quartile. */
+export function formatMiddleHalf(
+  { lowerQuartile, upperQuartile }: Record<'lowerQuartile' | 'upperQuartile', Estimate>,
+  currency: string,
+  { formatWholeMoney }: Formatter,
+): string {
+  const span = { min: getBounds(lowerQuartile).min, max: getBounds(upperQuartile).max };
+  return formatWholeMoney(span, currency);
+}
+
 export function formatMedianMultiple(multiple: Estimate, { formatNumber }: Formatter): string {
   const { min, max } = getBounds(multiple);
   if (max < SMALLEST_MULTIPLE) return `under ${formatNumber(SMALLEST_MULTIPLE, 1)}`;
@@ -20,7 +30,7 @@ export function formatMedianMultiple(multiple: Estimate, { formatNumber }: Forma
   return formatNumber(multiple, min < 10 ? 1 : 0);
 }
 
-/** Says only what holds for the whole of `percentile`. */
+/** Returns a headline that is true for both bounds of `percentile`. */
 export function getLensHeadline(percentile: Estimate): string {
   const { min, max } = getBounds(percentile);
   if (min >= 90) return 'Far above the middle';

@@ -7,6 +7,7 @@ import { POINT_RANGE_MARGIN } from '@/calculations/estimate';
 import { DEFAULT_PRICE_FACTOR } from '@/calculations/home';
 import { PAID_WEEKS_PER_YEAR, WORK_WEEKS_PER_YEAR } from '@/calculations/job';
 import { MODELLED_COUNTRY_COUNT } from '@/calculations/position';
+import { AMBITIOUS_FACTOR, BALANCED_FACTOR } from '@/calculations/scenarios';
 import type { MethodTopic } from '@/types/method';
 import type { Formatter } from '@/utils/formatter';
 
@@ -102,49 +103,51 @@ export function listPlaceTopics({ formatNumber, formatPercent }: Formatter): Met
   ];
 }
 
-export const DECISION_TOPICS: MethodTopic[] = [
-  {
-    title: 'Raise Test',
-    caption: 'A raise after prices and hours',
-    entries: [
-      ['Headline', 'New pay ÷ today’s pay − 1'],
-      [
-        'New take-home pay',
-        'Pay up to today’s at your tax rate, plus the extra pay at its own rate',
+export function listDecisionTopics({ formatPercent }: Formatter): MethodTopic[] {
+  return [
+    {
+      title: 'Raise Test',
+      caption: 'A raise after prices and hours',
+      entries: [
+        ['Headline', 'New pay ÷ today’s pay − 1'],
+        [
+          'New take-home pay',
+          'Pay up to today’s at your tax rate, plus the extra pay at its own rate',
+        ],
+        ['Real Raise', 'New take-home pay ÷ today’s ÷ (1 + inflation) − 1'],
+        ['Per hour', 'New Life-Hour ÷ today’s ÷ (1 + inflation) − 1'],
       ],
-      ['Real Raise', 'New take-home pay ÷ today’s ÷ (1 + inflation) − 1'],
-      ['Per hour', 'New Life-Hour ÷ today’s ÷ (1 + inflation) − 1'],
-    ],
-    note: RAISE_OMISSIONS,
-  },
-  {
-    title: 'Offer Reader',
-    caption: 'An offer in money and time',
-    entries: [
-      [
-        'Money',
-        'The offer’s take-home pay in your currency ÷ prices compared with home − today’s take-home pay',
+      note: RAISE_OMISSIONS,
+    },
+    {
+      title: 'Offer Reader',
+      caption: 'An offer in money and time',
+      entries: [
+        [
+          'Money',
+          'The offer’s take-home pay in your currency ÷ prices compared with home − today’s take-home pay',
+        ],
+        ['Time', 'The offer’s hours a year − today’s'],
       ],
-      ['Time', 'The offer’s hours a year − today’s'],
-    ],
-    note: 'An offer’s Life-Hour uses the same price-adjusted pay. Offers leave out inflation. Compare measures every decision against your current details.',
-  },
-  {
-    title: 'The kit',
-    caption: 'A threshold and three scenarios',
-    entries: [
-      ['Threshold', 'The lowest yearly pay at which your Life-Hour does not fall'],
-      ['Cautious', 'The offer or the threshold, whichever is higher'],
-      [
-        'Balanced',
-        'Cautious + 3%, or the pay that holds your Life-Hour after inflation if that is higher',
+      note: 'An offer’s Life-Hour uses the same price-adjusted pay. Offers leave out inflation. Compare measures every decision against your current details.',
+    },
+    {
+      title: 'The kit',
+      caption: 'A threshold and three scenarios',
+      entries: [
+        ['Threshold', 'The lowest yearly pay at which your Life-Hour does not fall'],
+        ['Cautious', 'The offer or the threshold, whichever is higher'],
+        [
+          'Balanced',
+          `Cautious + ${formatPercent(BALANCED_FACTOR - 1)}, or the pay that holds your Life-Hour after inflation if that is higher`,
+        ],
+        ['Ambitious', `Balanced + ${formatPercent(AMBITIOUS_FACTOR - 1)}`],
+        [
+          'Time instead of money',
+          'The most hours, or the fewest remote days, at which the offer holds your Life-Hour',
+        ],
       ],
-      ['Ambitious', 'Balanced + 5%'],
-      [
-        'Time instead of money',
-        'The most hours, or the fewest remote days, at which the offer holds your Life-Hour',
-      ],
-    ],
-    note: 'Scenarios other than the offer itself round up to three significant digits. They are ways to open a conversation, and predict nothing.',
-  },
-];
+      note: 'Scenarios other than the offer itself round up to three significant digits. They are ways to open a conversation, and predict nothing.',
+    },
+  ];
+}

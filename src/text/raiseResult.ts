@@ -9,7 +9,7 @@ import { getChangeDirection } from './change';
 const PAY_PHRASES = { increase: 'More pay', decrease: 'Less pay', unchanged: 'Same pay' };
 const COMPARATIVES = { increase: 'more', decrease: 'less', unchanged: 'the same' };
 
-/** Speaks of what an hour buys when inflation changes the direction of Life-Hour. */
+/** Uses the buying-power wording when inflation changes the direction of Life-Hour. */
 export function describeRaiseVerdict(result: RaiseResult): string {
   const payPhrase = PAY_PHRASES[getChangeDirection(result.headlineRaise)];
   const realDirection = getChangeDirection(result.realLifeHourChange);

@@ -6,6 +6,7 @@ import { getNumberFormat } from './numberFormat';
 import { roundEstimate } from './rounding';
 
 export const HIDDEN_AMOUNT = '••••';
+export const NO_RESULT = '–';
 const MINUS_SIGN = '−';
 export const PERCENT_FRACTION_DIGITS = 1;
 const MONEY_RANGE_SIGNIFICANT_DIGITS = 3;
@@ -129,4 +130,9 @@ export function maskAmounts(formatter: Formatter): Formatter {
     formatPayAmount: () => HIDDEN_AMOUNT,
     formatMoneyChange: () => HIDDEN_AMOUNT,
   };
+}
+
+/** Splits a formatted range into its two lines: "$20" and "to $25". A single value is one line. */
+export function splitRangeText(text: string): string[] {
+  return text.split(/ (?=to )/);
 }

@@ -10,7 +10,7 @@ const NUMBER_PATTERN = /^((?:[a-z]\.(?=\d)|\.(?!\d)|[^\d.,])*)([.,]?\d(?:[\d., ]
 /** Groups of three ("1 200 000"), or Indian groups of two before the last three ("12 00 000"). */
 const GROUPED_INTEGER_PATTERN = /^[1-9](?:\d{0,2}([., ])(?:\d{3}\1)*|\d?([., ])(?:\d{2}\2)+)\d{3}$/;
 
-export interface DecimalInputOptions {
+interface DecimalInputOptions {
   /** The device's decimal separator. */
   decimalSeparator: string;
   maxFractionDigits: number;
@@ -20,7 +20,7 @@ export type DecimalInputError =
   | { code: 'empty' | 'notANumber' | 'invalidGrouping' | 'tooManyFractionDigits' | 'tooLong' }
   | { code: 'ambiguous'; groupedValue: number; decimalValue: number };
 
-export type DecimalInputResult = { value: number } | { error: DecimalInputError };
+type DecimalInputResult = { value: number } | { error: DecimalInputError };
 
 function isUnit(text: string): boolean {
   return ['', '%'].includes(text.trim()) || isCurrencySymbol(text);

@@ -5,7 +5,7 @@ const MIN_CHANGE_SPAN = 0.02;
 const CONNECTOR_GAP = 4;
 const ARROWHEAD_SIZE = 4;
 
-export interface BreakdownSize {
+interface BreakdownSize {
   width: number;
   height: number;
   /** The height of the figure above a gain or below a loss. */
@@ -24,12 +24,12 @@ export interface BreakdownBar {
 }
 
 /** SVG path data for an arrow from the top of one bar down to the next. */
-export interface BreakdownConnector {
+interface BreakdownConnector {
   linePath: string;
   arrowheadPath: string;
 }
 
-export interface BreakdownLayout {
+interface BreakdownLayout {
   baselineY: number;
   bars: BreakdownBar[];
   connectors: BreakdownConnector[];

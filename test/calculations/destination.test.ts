@@ -1,4 +1,3 @@
-import { getExchangeRate } from '@/calculations/currency';
 import { calculateDestinationResult } from '@/calculations/destination';
 import { createHomeModel } from '@/calculations/home';
 import { calculateNationalRelativePrice } from '@/calculations/placePrices';
@@ -60,17 +59,5 @@ describe('national averages', () => {
 
   test('are not offered within one country', () => {
     expect(calculateNationalRelativePrice(getPlace('boston'), home)).toBeNull();
-  });
-});
-
-test.each([
-  ['USD', 'EUR'],
-  ['EUR', 'USD'],
-])('the rate between %s and %s is quoted in the direction that exceeds 1', (first, second) => {
-  expect(getExchangeRate(first, second)).toEqual({
-    baseCurrency: 'EUR',
-    quoteCurrency: 'USD',
-    rate: expect.closeTo(1.13),
-    year: 2025,
   });
 });

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { countCorrectionDaysLeft } from '@/calculations/correctionPeriod';
 import { calculateRaiseResult, createRaiseInput } from '@/calculations/raise';
 import type { RaiseTerms } from '@/types/decision';
 
@@ -73,14 +72,4 @@ test('a single tax rate cancels out of the percentages', () => {
     }),
     { seed: 1 },
   );
-});
-
-test.each([
-  ['2027-01-01T00:00:00Z', 7],
-  ['2027-01-04T09:00:01Z', 7],
-  ['2027-01-11T08:59:59Z', 1],
-  ['2027-01-11T09:00:00Z', 0],
-  ['2028-01-01T00:00:00Z', 0],
-])('figures bound on 4 January at 09:00 have, at %s, %d days left', (now, dayCount) => {
-  expect(countCorrectionDaysLeft('2027-01-04T09:00:00Z', new Date(now))).toBe(dayCount);
 });

@@ -4,8 +4,8 @@ import { createRaiseInput } from '@/calculations/raise';
 import { calculateScenarios } from '@/calculations/scenarios';
 import type { RaiseTerms } from '@/types/decision';
 
-import { buildRaiseTerms } from '../support/factories';
-import { buildAnnualJob, raiseTermsArbitrary, SAMPLE_TERMS } from '../support/kitFactories';
+import { buildAnnualJob, buildRaiseTerms } from '../support/factories';
+import { raiseTermsArbitrary, SAMPLE_TERMS } from '../support/kitFactories';
 
 const TOLERANCE = 1e-13;
 const scenariosArbitrary = raiseTermsArbitrary.map(createRaiseInput).map(calculateScenarios);

@@ -4,8 +4,8 @@ import { calculateRaiseResult, createRaiseInput } from '@/calculations/raise';
 import { calculateRealThresholdIncome, calculateThresholdIncome } from '@/calculations/threshold';
 import type { RaiseInput } from '@/types/raise';
 
-import { buildPay, buildRaiseTerms } from '../support/factories';
-import { buildAnnualJob, raiseTermsArbitrary, SAMPLE_TERMS } from '../support/kitFactories';
+import { buildAnnualJob, buildPay, buildRaiseTerms } from '../support/factories';
+import { raiseTermsArbitrary, SAMPLE_TERMS } from '../support/kitFactories';
 
 const TOLERANCE = 1e-13;
 

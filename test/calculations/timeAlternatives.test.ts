@@ -6,8 +6,8 @@ import type { RaiseTerms } from '@/types/decision';
 import type { WorkSchedule } from '@/types/job';
 import type { RaiseInput } from '@/types/raise';
 
-import { buildRaiseTerms } from '../support/factories';
-import { buildAnnualJob, raiseTermsArbitrary, SAMPLE_TERMS } from '../support/kitFactories';
+import { buildAnnualJob, buildRaiseTerms } from '../support/factories';
+import { raiseTermsArbitrary, SAMPLE_TERMS } from '../support/kitFactories';
 
 const TOLERANCE = 1e-13;
 const inputArbitrary = raiseTermsArbitrary.map(createRaiseInput);

@@ -5,13 +5,8 @@ import { selectEvidenceQuestions } from '@/text/kit/evidenceQuestions';
 import { writeFirstPlan } from '@/text/kit/firstPlan';
 import type { KitContext } from '@/text/kit/kitContext';
 
-import { buildRaiseTerms } from '../support/factories';
-import {
-  buildAnnualJob,
-  buildKitContext,
-  raiseTermsArbitrary,
-  SAMPLE_TERMS,
-} from '../support/kitFactories';
+import { buildAnnualJob, buildRaiseTerms } from '../support/factories';
+import { buildKitContext, raiseTermsArbitrary, SAMPLE_TERMS } from '../support/kitFactories';
 
 const contextArbitrary = fc
   .tuple(raiseTermsArbitrary, fc.constantFrom('raise', 'promotion'))

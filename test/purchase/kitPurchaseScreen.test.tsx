@@ -30,7 +30,7 @@ test('repeats the disclaimers', async () => {
   expect(disclaimers).toHaveLength(4);
 });
 
-test('the eye hides the pay but not the price', async () => {
+test('"Hide amounts" hides the pay but not the price', async () => {
   await openKitPurchase();
 
   await pressControl('Hide amounts');

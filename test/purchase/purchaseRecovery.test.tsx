@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { findKit } from '@/store/kitStore';
 
@@ -7,7 +6,7 @@ import { BUY_LABEL, expectKitDetail, openKitPurchase } from './openKitPurchase';
 import { setOnline } from '../support/account';
 import { buildProfile } from '../support/factories';
 import { createBuyerServices, DECISION, failApiCall } from '../support/purchases';
-import { advanceTimers, pressControl, renderApp } from '../support/renderApp';
+import { advanceTimers, pressControl, renderApp, setAppState } from '../support/renderApp';
 
 /** Pays while the server cannot be reached, then makes it reachable again. */
 async function payDuringOutage() {
@@ -16,12 +15,6 @@ async function payDuringOutage() {
   await pressControl(BUY_LABEL);
   endOutage();
   return services;
-}
-
-async function setAppState(appState: 'active' | 'background') {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener(appState)));
-  await advanceTimers();
 }
 
 test('a kit that was paid for before the launch is delivered at launch', async () => {

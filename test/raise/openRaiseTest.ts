@@ -10,8 +10,3 @@ export async function openRaiseTest(overrides: Partial<Profile> = {}) {
   await openTab('Decide');
   await pressControl('Test a raise');
 }
-
-export async function openDecision(name: string) {
-  await openTab('Decide');
-  await pressControl(new RegExp(`^${name}`));
-}

@@ -65,7 +65,7 @@ describe('with a result', () => {
     expect(screen.getByLabelText('Real Raise: +2.9%')).toBeVisible();
   });
 
-  test('the eye hides every amount in text, labels and fields', async () => {
+  test('"Hide amounts" hides every amount in text, labels and fields', async () => {
     await pressControl('Hide amounts');
 
     expect(screen.queryAllByText(/\$\d/)).toEqual([]);

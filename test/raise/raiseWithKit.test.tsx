@@ -4,9 +4,9 @@ import { decisionStore } from '@/store/decisionStore';
 import { kitStore } from '@/store/kitStore';
 import type { RaiseDecision } from '@/types/decision';
 
-import { openDecision, openRaiseTest } from './openRaiseTest';
+import { openRaiseTest } from './openRaiseTest';
 import { buildKit, buildProfile, buildRaiseDecision } from '../support/factories';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import { fillField, openDecision, pressControl, renderApp } from '../support/renderApp';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 

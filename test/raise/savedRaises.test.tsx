@@ -1,11 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { decisionStore } from '@/store/decisionStore';
 
-import { openDecision, openRaiseTest } from './openRaiseTest';
+import { openRaiseTest } from './openRaiseTest';
 import { buildProfile, buildRaiseDecision } from '../support/factories';
-import { advanceTimers, fillField, pressControl, renderApp } from '../support/renderApp';
+import {
+  fillField,
+  openDecision,
+  pressControl,
+  renderApp,
+  setAppState,
+} from '../support/renderApp';
 
 function getDecisions() {
   return decisionStore.getState().decisions;
@@ -17,9 +22,7 @@ function expectSavedNewPay(amount: number) {
 
 /** Sends the app to the background, ends it there, and launches it again. */
 async function restartFromBackground() {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  act(() => subscriptions.forEach(([, listener]) => listener('background')));
-  await advanceTimers();
+  await setAppState('background');
   screen.unmount();
   await decisionStore.loadState();
   await renderApp();

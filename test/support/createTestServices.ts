@@ -6,7 +6,7 @@ import { createSessionStore } from '@/services/sessionStore';
 
 import { buildSession, createMockIdentityProvider } from './account';
 import { TIMESTAMP } from './factories';
-import { createFakeEmitter } from './fakeEmitter';
+import { createFakeRealtimeClient } from './fakeRealtimeClient';
 import { createMockTwinApi } from './twinFactories';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createMemoryTokenStorage } from '../../dev/memoryTokenStorage';
@@ -35,7 +35,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     sessionStore: createSessionStore(createMemoryTokenStorage()),
     apiClient: createMockApiClient(),
-    realtimeClient: createFakeEmitter(),
+    realtimeClient: createFakeRealtimeClient(),
     billing: createFakeBilling(() => 'success'),
     fileExporter: {
       shareImage: jest.fn().mockResolvedValue(undefined),

@@ -1,5 +1,4 @@
-import { buildIncome, buildPay, buildProfile } from './factories';
-import { buildAnnualJob } from './kitFactories';
+import { buildAnnualJob, buildIncome, buildPay, buildProfile } from './factories';
 import { buildBaseline, buildOfferDecision, buildOfferTerms } from './placeFactories';
 
 /** $50,000 in New York: the "today" of `buildRaiseDecision` and of the offers below. */

@@ -1,4 +1,4 @@
-import { getLocales, type Locale, useLocales } from 'expo-localization';
+import { type Locale, useLocales } from 'expo-localization';
 
 /** Makes expo-localization report a phone set to `languageTag`, such as `de-DE`. */
 export function setDeviceLocale(languageTag: string) {
@@ -12,6 +12,5 @@ export function setDeviceLocale(languageTag: string) {
     digitGroupingSeparator: parts.find(({ type }) => type === 'group')?.value,
   } as Locale;
 
-  jest.mocked(getLocales).mockReturnValue([locale]);
   jest.mocked(useLocales).mockReturnValue([locale]);
 }

@@ -79,3 +79,7 @@ export function buildKit(decisionId: string, overrides: Partial<Kit> = {}): Kit 
     ...overrides,
   };
 }
+
+export function buildAnnualJob(income: number, overrides: Partial<JobTerms> = {}) {
+  return buildJobTerms({ pay: buildPay(income), ...overrides });
+}

@@ -2,14 +2,15 @@ import fc from 'fast-check';
 
 import { createKitContext } from '@/text/kit/kitContext';
 import type { RaiseDecision, RaiseTerms } from '@/types/decision';
-import type { JobTerms } from '@/types/job';
 import { createFormatter } from '@/utils/formatter';
 
-import { buildJobTerms, buildPay, buildRaiseDecision, buildRaiseTerms } from './factories';
-
-export function buildAnnualJob(income: number, overrides: Partial<JobTerms> = {}) {
-  return buildJobTerms({ pay: buildPay(income), ...overrides });
-}
+import {
+  buildAnnualJob,
+  buildJobTerms,
+  buildPay,
+  buildRaiseDecision,
+  buildRaiseTerms,
+} from './factories';
 
 export const SAMPLE_TERMS = {
   sameTime: buildRaiseTerms({ newJob: buildAnnualJob(55_000) }),

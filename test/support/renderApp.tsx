@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, TextInput } from 'react-native';
+import { AppState, Platform, TextInput } from 'react-native';
 
 import { createTestServices } from './createTestServices';
 import { buildStorageEntries, type StoredData } from './storedData';
@@ -41,4 +41,15 @@ export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   fireEvent(screen.getByLabelText(label), 'blur');
   await advanceTimers();
+}
+
+export async function setAppState(appState: 'active' | 'background') {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener(appState)));
+  await advanceTimers();
+}
+
+export async function openDecision(name: string) {
+  await openTab('Decide');
+  await pressControl(new RegExp(`^${name}`));
 }

@@ -6,14 +6,14 @@ import type { RealtimeListeners } from '@/services/realtime/realtimeClient';
 import { createSignedInSessionStore } from './account';
 import { createMockApiClient, createTestServices } from './createTestServices';
 import { buildProfile } from './factories';
-import { createFakeEmitter } from './fakeEmitter';
+import { createFakeRealtimeClient } from './fakeRealtimeClient';
 import { advanceTimers, openTab, renderApp } from './renderApp';
 import type { StoredData } from './storedData';
 
 /** Launches the app signed in, with a server that answers `hub`, and opens the Twin tab. */
 export async function renderTwinHub(hub: Hub | Promise<Hub>, storedData: StoredData = {}) {
   const apiClient = jest.mocked(createMockApiClient({ getHub: jest.fn(async () => hub) }));
-  const emitter = createFakeEmitter();
+  const emitter = createFakeRealtimeClient();
   const sessionStore = createSignedInSessionStore();
   await renderApp(
     { profile: buildProfile(), ...storedData },

@@ -29,7 +29,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-haptics');
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(), useLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
 // react-native-modal uses the deprecated InteractionManager, which warns once in each test file.
 const printWarning = console.warn;

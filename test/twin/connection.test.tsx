@@ -6,7 +6,7 @@ import { ApiError } from '@/services/api/apiError';
 import { createSignedInSessionStore } from '../support/account';
 import { createMockApiClient, createTestServices } from '../support/createTestServices';
 import { buildProfile } from '../support/factories';
-import { createFakeEmitter } from '../support/fakeEmitter';
+import { createFakeRealtimeClient } from '../support/fakeRealtimeClient';
 import { advanceTimers, openTab, pressControl, renderApp } from '../support/renderApp';
 import { renderTwinHub } from '../support/renderTwinHub';
 import {
@@ -25,7 +25,7 @@ async function setInForeground(isInForeground: boolean) {
 beforeEach(() => focusManager.setFocused(true));
 
 test('a signed-out user causes no request and no connection', async () => {
-  const realtimeClient = createFakeEmitter();
+  const realtimeClient = createFakeRealtimeClient();
   const { apiClient } = await renderApp(
     { profile: buildProfile() },
     createTestServices({ realtimeClient }),
@@ -48,7 +48,7 @@ test.each([
 
 test('a launch during an outage recovers when the socket connects', async () => {
   const getHub = jest.fn().mockRejectedValue(new ApiError('offline'));
-  const realtimeClient = createFakeEmitter();
+  const realtimeClient = createFakeRealtimeClient();
   const apiClient = createMockApiClient({ getHub });
   const sessionStore = createSignedInSessionStore();
   await renderApp(

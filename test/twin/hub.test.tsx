@@ -20,13 +20,20 @@ import {
 
 const OFFLINE_TITLE = 'Offline — try again later';
 
+test('labels every control while signed out', async () => {
+  await renderApp({ profile: buildProfile() });
+
+  await openTab('Twin');
+
+  expectAccessibleControls();
+});
+
 test('offers sign-in while signed out', async () => {
   await renderApp({ profile: buildProfile() });
 
   await openTab('Twin');
 
   expect(screen.getByRole('button', { name: 'Sign in with Apple' })).toBeOnTheScreen();
-  expectAccessibleControls();
 });
 
 test('signing in does not opt in', async () => {
@@ -39,7 +46,7 @@ test('signing in does not opt in', async () => {
   expect(apiClient.optIn).not.toHaveBeenCalled();
 });
 
-test.each([
+describe.each([
   { state: 'loading', hub: new Promise<never>(jest.fn()), text: 'One moment' },
   { state: 'opted out', hub: buildOptedOutHub(), text: 'Off. Nobody can find you.' },
   { state: 'waiting', hub: buildHub(), text: 'No eligible member yet' },
@@ -65,11 +72,18 @@ test.each([
     hub: buildOptedOutHub({ suspended: true }),
     text: 'This account cannot take part',
   },
-])('shows "$text" when $state', async ({ hub, text }) => {
-  await renderTwinHub(hub);
+])('when $state', ({ hub, text }) => {
+  test(`shows "${text}"`, async () => {
+    await renderTwinHub(hub);
 
-  expect(screen.getByText(text)).toBeOnTheScreen();
-  expectAccessibleControls();
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('labels every control', async () => {
+    await renderTwinHub(hub);
+
+    expectAccessibleControls();
+  });
 });
 
 test('announces a match as it is made', async () => {

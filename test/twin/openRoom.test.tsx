@@ -34,6 +34,14 @@ async function renderKitDetail(hub: Hub, roomUsed = false) {
   return context;
 }
 
+test('the confirmation labels every control', async () => {
+  await renderKitDetail(buildActiveHub());
+
+  await pressControl('Open room');
+
+  expectAccessibleControls();
+});
+
 test('asks for a confirmation before it uses the only room of the kit', async () => {
   const { apiClient } = await renderKitDetail(buildActiveHub());
 
@@ -41,7 +49,6 @@ test('asks for a confirmation before it uses the only room of the kit', async ()
 
   expect(screen.getByRole('heading', { name: 'Open this kit’s only room?' })).toBeOnTheScreen();
   expect(apiClient.openRoom).not.toHaveBeenCalled();
-  expectAccessibleControls();
 });
 
 test('opens the room once it is confirmed', async () => {

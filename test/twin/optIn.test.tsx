@@ -30,13 +30,18 @@ test('a member without an income is told how to become eligible', async () => {
 });
 
 describe('the opt-in step', () => {
+  test('labels every control', async () => {
+    await openOptInStep();
+
+    expectAccessibleControls();
+  });
+
   test('shows the band and the region before anything is sent', async () => {
     const { apiClient } = await openOptInStep();
 
     expect(screen.getByText('9 of 10')).toBeOnTheScreen();
     expect(screen.getByText('North America')).toBeOnTheScreen();
     expect(apiClient.optIn).not.toHaveBeenCalled();
-    expectAccessibleControls();
   });
 
   test('sends the journey band and returns to the hub', async () => {

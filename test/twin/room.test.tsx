@@ -31,11 +31,16 @@ async function enterRoom(room: Room) {
 }
 
 describe.each([buildRoom(), guestRoom])('the $role', (room) => {
+  test('gets a label for every control', async () => {
+    await enterRoom(room);
+
+    expectAccessibleControls();
+  });
+
   test('sees that inputs are not shared', async () => {
     await enterRoom(room);
 
     expect(screen.getByText('Inputs not shared')).toBeOnTheScreen();
-    expectAccessibleControls();
   });
 
   test('can close the room after a confirmation', async () => {

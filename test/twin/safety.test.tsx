@@ -102,15 +102,20 @@ test('the member of an ended match can be blocked after withdrawal', async () =>
   expect(apiClient.blockTwin).toHaveBeenCalledWith(endedMatch.id);
 });
 
+test('labels every control', async () => {
+  await openSafety([endedMatch]);
+
+  expectAccessibleControls();
+});
+
 test('a recent match shows that its member was blocked and reported', async () => {
   await openSafety([{ ...endedMatch, blockedByYou: true, reportedByYou: true }]);
 
   expect(screen.getByRole('button', { name: /^Blocked/ })).toBeDisabled();
   expect(screen.getByText('Reported')).toBeOnTheScreen();
-  expectAccessibleControls();
 });
 
-test('the shield of the thread opens Safety', async () => {
+test('the Safety button of the thread opens Safety', async () => {
   await renderTwinHub(buildActiveHub());
   await pressControl('Open thread');
 

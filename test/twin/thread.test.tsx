@@ -42,13 +42,20 @@ async function askCommuteQuestion() {
 }
 
 describe('asking', () => {
+  test('labels every control', async () => {
+    await openThread();
+
+    await pressControl('Ask a question');
+
+    expectAccessibleControls();
+  });
+
   test('offers no text field', async () => {
     await openThread();
 
     await pressControl('Ask a question');
 
     expect(screen.UNSAFE_queryByType(TextInput)).toBeNull();
-    expectAccessibleControls();
   });
 
   test('sends the template ID over the socket only', async () => {

@@ -2,15 +2,14 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { ErrorBanner } from '@/components/ErrorNotice';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsSessionRevoked, useSignIn } from '@/hooks/useSession';
 import { useServices } from '@/providers/servicesContext';
 import { SIGNED_OUT_TEXT } from '@/text/errorText';
 import { colors, spacing } from '@/theme';
-
-import { AppText } from '../AppText';
-import { Banner } from '../Banner';
-import { ErrorBanner } from '../ErrorNotice';
 
 const PROGRESS_TEXT = 'Signing in…';
 

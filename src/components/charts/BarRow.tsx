@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { getBounds, isRange } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
 import { GradientFill } from '@/components/GradientFill';
 import { SplitRow } from '@/components/SplitRow';
-import { colors, durations, radii, spacing, type Tone, tones } from '@/theme';
+import { useTransitionDuration } from '@/hooks/useTransitionDuration';
+import { colors, radii, spacing, type Tone, tones } from '@/theme';
 import type { Estimate } from '@/types/estimate';
 
 /** Hexadecimal alpha suffixes for the start and the end of a bar's gradient. */
@@ -20,7 +21,7 @@ interface BarProps {
 }
 
 function Bar({ fraction, color, alphas }: BarProps): ReactElement {
-  const transitionDuration = useReducedMotion() ? 0 : durations.valueChange;
+  const transitionDuration = useTransitionDuration();
   return (
     <Animated.View
       style={[

@@ -1,6 +1,6 @@
 import { type ReactElement, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { isRange } from '@/calculations/estimate';
@@ -8,8 +8,9 @@ import { getPositionBounds } from '@/calculations/positionPrecision';
 import { AppText } from '@/components/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
+import { useTransitionDuration } from '@/hooks/useTransitionDuration';
 import { formatPosition } from '@/text/position';
-import { colors, durations, radii, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 import type { Estimate } from '@/types/estimate';
 
 import {
@@ -61,7 +62,7 @@ export function DistributionCurve({
 }: DistributionCurveProps): ReactElement {
   const gradientId = useId();
   const position = formatPosition(percentile, useFormatter());
-  const isMotionReduced = useReducedMotion();
+  const transitionDuration = useTransitionDuration();
   const { width, onLayout } = useLayoutWidth(INITIAL_WIDTH);
   const { width: pillWidth, onLayout: onPillLayout } = useLayoutWidth();
 
@@ -90,7 +91,7 @@ export function DistributionCurve({
           {
             transform: [{ translateX: pillLeft }],
             transitionProperty: 'transform',
-            transitionDuration: isMotionReduced ? 0 : durations.valueChange,
+            transitionDuration,
           },
         ]}
       >

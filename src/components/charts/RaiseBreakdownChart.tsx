@@ -1,16 +1,18 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText, getMaxFontScale } from '@/components/AppText';
+import { AppText } from '@/components/AppText';
 import { FittedText } from '@/components/FittedText';
 import { GradientFill } from '@/components/GradientFill';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
+import { useTransitionDuration } from '@/hooks/useTransitionDuration';
 import { getChangeColor } from '@/text/change';
 import { type BreakdownStep, listBreakdownSteps } from '@/text/raiseBreakdown';
-import { type ColorName, colors, durations, spacing, typography } from '@/theme';
+import { type ColorName, colors, spacing, typography } from '@/theme';
 import type { RaiseResult } from '@/types/raise';
 import { type BreakdownBar, layOutRaiseBreakdown } from '@/utils/raiseBreakdownLayout';
 
@@ -28,7 +30,7 @@ interface BarProps {
 }
 
 function Bar({ bar, figure, color, labelHeight }: BarProps): ReactElement {
-  const transitionDuration = useReducedMotion() ? 0 : durations.valueChange;
+  const transitionDuration = useTransitionDuration();
   const { isNegative } = bar;
   const gradient = useMemo(() => {
     const [solid, faded] = [colors[color], colors[color] + FADED_ALPHA];
@@ -90,8 +92,8 @@ const StepLabel = memo(function StepLabel({
 export function RaiseBreakdownChart({ result }: { result: RaiseResult }): ReactElement {
   const { formatPercentChange } = useFormatter();
   const { width, onLayout } = useLayoutWidth(INITIAL_WIDTH);
-  const transitionDuration = useReducedMotion() ? 0 : durations.valueChange;
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('subheading'));
+  const transitionDuration = useTransitionDuration();
+  const fontScale = useFontScale('subheading');
   const labelHeight = typography.subheading.lineHeight * fontScale + LABEL_GAP;
   const height = BARS_HEIGHT + 2 * labelHeight;
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { getBounds } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
-import { colors, durations, radii, spacing } from '@/theme';
+import { useTransitionDuration } from '@/hooks/useTransitionDuration';
+import { colors, radii, spacing } from '@/theme';
 import type { Estimate } from '@/types/estimate';
 
 const AXIS_MULTIPLES = [1, 2, 3, 4, 5, 6, 8];
@@ -30,7 +31,7 @@ interface SpanProps {
 
 /** Stretches its child over the part of the track that `value` covers. */
 function Span({ value, axisMax, children }: SpanProps): ReactElement {
-  const transitionDuration = useReducedMotion() ? 0 : durations.valueChange;
+  const transitionDuration = useTransitionDuration();
   const { min, max } = getBounds(value);
   return (
     <Animated.View

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { FittedText } from '@/components/FittedText';
 import type { LadderRow } from '@/text/kit/payLadder';
 import { colors, radii, sizes, spacing, typography } from '@/theme';
 import { estimateTextWidth } from '@/utils/estimateTextWidth';
 import { LADDER_WIDTH } from '@/utils/ladderLayout';
 
-import { FittedText } from '../FittedText';
 import { LadderAxis } from './LadderAxis';
 
 const ROW_PADDING = 10;

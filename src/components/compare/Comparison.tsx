@@ -4,20 +4,21 @@ import { View } from 'react-native';
 
 import { type CompleteDecision, measureBaseline, measureDecision } from '@/calculations/comparison';
 import { isRange } from '@/calculations/estimate';
+import { AppText } from '@/components/AppText';
+import { UnverifiedBadge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { ConfidenceBadge } from '@/components/ConfidenceBadge';
+import { ToolCards } from '@/components/decide/ToolCards';
+import { Footnote } from '@/components/Footnote';
+import { Section } from '@/components/Section';
+import { SplitRow } from '@/components/SplitRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listComparisonNotes, listComparisonRows } from '@/text/comparison';
+import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import type { Baseline } from '@/types/baseline';
 
-import { AppText } from '../AppText';
-import { Banner } from '../Banner';
-import { Card } from '../Card';
-import { ConfidenceBadge } from '../ConfidenceBadge';
-import { ToolCards } from '../decide/ToolCards';
-import { Footnote } from '../Footnote';
-import { UnverifiedBadge } from '../place/PlaceBadge';
-import { Section } from '../Section';
-import { SplitRow } from '../SplitRow';
 import { type ComparisonColumn, getDecisionTone } from './comparisonColumn';
 import { ComparisonTable } from './ComparisonTable';
 import { DecisionPickers } from './DecisionPickers';
@@ -98,7 +99,7 @@ export function Comparison({ baseline, decisions }: ComparisonProps): ReactEleme
           <ToolCards />
         </Section>
       )}
-      <Footnote>An illustrative estimate, not advice.</Footnote>
+      <Footnote>{ESTIMATE_DISCLAIMER}</Footnote>
     </>
   );
 }

@@ -1,16 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
 import { getBounds } from '@/calculations/estimate';
-import { splitRangeText } from '@/text/comparison';
-import { colors, durations, spacing, type Tone, tones } from '@/theme';
+import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
+import { useTransitionDuration } from '@/hooks/useTransitionDuration';
+import { colors, spacing, type Tone, tones } from '@/theme';
 import type { Estimate } from '@/types/estimate';
-
-import { AppText } from '../AppText';
-import { FittedText } from '../FittedText';
+import { splitRangeText } from '@/utils/formatter';
 
 const MAX_BAR_HEIGHT = 144;
 const BAR_RADIUS = 7;
@@ -25,7 +25,7 @@ interface BarProps {
 function Bar({ color, solidHeight, totalHeight }: BarProps): ReactElement {
   const transition = {
     transitionProperty: 'height',
-    transitionDuration: useReducedMotion() ? 0 : durations.valueChange,
+    transitionDuration: useTransitionDuration(),
   } as const;
   return (
     <Animated.View

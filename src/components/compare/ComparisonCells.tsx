@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
+import { SplitRow } from '@/components/SplitRow';
 import { getChangeColor } from '@/text/change';
-import { type ComparisonCell, type ComparisonRow, splitRangeText } from '@/text/comparison';
+import { type ComparisonCell, type ComparisonRow } from '@/text/comparison';
 import { type ColorName, spacing, tones } from '@/theme';
+import { NO_RESULT, splitRangeText } from '@/utils/formatter';
 
-import { AppText } from '../AppText';
-import { FittedText } from '../FittedText';
-import { SplitRow } from '../SplitRow';
 import type { ComparisonColumn } from './comparisonColumn';
 
 export const CELL_GAP = 6;
@@ -27,7 +28,7 @@ export function ColumnCells({ cells }: CellsProps): ReactElement {
     <View style={styles.columns}>
       {cells.map((cell, index) => (
         <View key={index} style={styles.column}>
-          {splitRangeText(cell?.text ?? '–').map((line) => (
+          {splitRangeText(cell?.text ?? NO_RESULT).map((line) => (
             <FittedText
               key={line}
               variant="small"

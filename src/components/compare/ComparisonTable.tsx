@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { LegendDot } from '@/components/charts/LegendDot';
+import { RowCard, RowGroup } from '@/components/RowGroup';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import type { ComparisonRow } from '@/text/comparison';
 import { colors, spacing, tones } from '@/theme';
 
-import { AppText } from '../AppText';
 import { CELL_GAP, ColumnCells, ListedCells } from './ComparisonCells';
 import type { ComparisonColumn } from './comparisonColumn';
-import { LegendDot } from '../charts/LegendDot';
-import { RowCard, RowGroup } from '../RowGroup';
 import { estimateMinColumnWidth } from './figureWidth';
 
 const LABEL_WIDTH = 94;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LegendDot } from '@/components/charts/LegendDot';
+import { PickerField } from '@/components/PickerField';
 import { colors, spacing } from '@/theme';
 import type { Decision } from '@/types/decision';
 
-import { LegendDot } from '../charts/LegendDot';
-import { PickerField } from '../PickerField';
 import { getDecisionTone } from './comparisonColumn';
 
 interface DecisionPickersProps {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getBounds } from '@/calculations/estimate';
+import { BarRow } from '@/components/charts/BarRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { spacing } from '@/theme';
@@ -9,7 +10,6 @@ import { spacing } from '@/theme';
 import { type ComparisonBar, ComparisonBars } from './ComparisonBars';
 import type { ComparisonColumn } from './comparisonColumn';
 import { estimateMinColumnWidth } from './figureWidth';
-import { BarRow } from '../charts/BarRow';
 
 function BarRows({ bars }: { bars: ComparisonBar[] }): ReactElement {
   const maxValue = Math.max(...bars.map(({ value }) => getBounds(value).max));

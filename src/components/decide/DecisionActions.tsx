@@ -5,6 +5,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 
+import { BottomSheet } from '@/components/BottomSheet';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { DecisionNameSheet } from '@/components/decision/DecisionNameSheet';
+import { showToast } from '@/components/Toast';
 import {
   deleteDecision,
   duplicateDecision,
@@ -14,10 +18,6 @@ import {
 import { createCopyName } from '@/text/decisionSummary';
 import type { Decision } from '@/types/decision';
 
-import { BottomSheet } from '../BottomSheet';
-import { ConfirmationDialog } from '../ConfirmationDialog';
-import { DecisionNameSheet } from '../decision/DecisionNameSheet';
-import { showToast } from '../Toast';
 import { type DecisionAction, DecisionMenu } from './DecisionMenu';
 
 type ModalName = 'menu' | 'rename' | 'delete';

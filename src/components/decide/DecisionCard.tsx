@@ -5,6 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { calculateSavedChanges, isCompleteDecision } from '@/calculations/comparison';
 import { isRange } from '@/calculations/estimate';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { type Metric, MetricStrip } from '@/components/MetricStrip';
+import { SplitRow } from '@/components/SplitRow';
+import { Touchable } from '@/components/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useActiveStatus } from '@/store/decisionActions';
 import { getChangeColor } from '@/text/change';
@@ -15,13 +22,6 @@ import type { DecisionChanges } from '@/types/comparison';
 import type { Decision, DecisionStatus } from '@/types/decision';
 import type { Formatter } from '@/utils/formatter';
 
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { IconButton } from '../IconButton';
-import { type Metric, MetricStrip } from '../MetricStrip';
-import { SplitRow } from '../SplitRow';
-import { Touchable } from '../Touchable';
 import { RangeMetrics } from './RangeMetrics';
 import { STATUS_BADGES } from './statusBadges';
 

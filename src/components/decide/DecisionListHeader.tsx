@@ -3,12 +3,12 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SplitRow } from '@/components/SplitRow';
 import { sizes, spacing } from '@/theme';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { SegmentedControl } from '../SegmentedControl';
-import { SplitRow } from '../SplitRow';
 import { ToolCards } from './ToolCards';
 
 export type DecisionFilter = 'active' | 'archived';

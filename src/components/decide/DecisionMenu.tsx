@@ -6,12 +6,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { Footnote } from '@/components/Footnote';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
 import { useActiveStatus } from '@/store/decisionActions';
 import type { Decision, DecisionStatus } from '@/types/decision';
-
-import { Footnote } from '../Footnote';
-import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
 
 export type DecisionAction = 'rename' | 'duplicate' | 'archive' | 'unarchive' | 'delete';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../AppText';
-import { CardInset } from '../Card';
-import { ConfidenceBadge } from '../ConfidenceBadge';
-import type { Metric } from '../MetricStrip';
-import { UnverifiedBadge } from '../place/PlaceBadge';
-import { SplitRow } from '../SplitRow';
+import { AppText } from '@/components/AppText';
+import { UnverifiedBadge } from '@/components/Badge';
+import { CardInset } from '@/components/Card';
+import { ConfidenceBadge } from '@/components/ConfidenceBadge';
+import type { Metric } from '@/components/MetricStrip';
+import { SplitRow } from '@/components/SplitRow';
 
 /** The figures of an offer that depends on an unprofiled place. A range needs a whole line. */
 export function RangeMetrics({ metrics }: { metrics: Metric[] }): ReactElement {

@@ -6,15 +6,14 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { SplitRow } from '@/components/SplitRow';
+import { Touchable } from '@/components/Touchable';
 import { spacing, type Tone, tones } from '@/theme';
-
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Columns } from '../Columns';
-import { Icon } from '../Icon';
-import { IconTile } from '../IconTile';
-import { SplitRow } from '../SplitRow';
-import { Touchable } from '../Touchable';
 
 interface ToolCardProps {
   title: string;

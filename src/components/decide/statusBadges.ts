@@ -3,9 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ComponentProps } from 'react';
 
+import type { Badge } from '@/components/Badge';
 import type { DecisionStatus } from '@/types/decision';
-
-import type { Badge } from '../Badge';
 
 export const STATUS_BADGES: Record<DecisionStatus, ComponentProps<typeof Badge>> = {
   draft: { label: 'Draft' },

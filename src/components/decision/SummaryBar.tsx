@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FittedText } from '@/components/FittedText';
 import { type ColorName, colors, spacing } from '@/theme';
+import { NO_RESULT } from '@/utils/formatter';
 
 interface SummaryFigureProps {
   label: string;
@@ -28,7 +29,7 @@ export const SummaryFigure = memo(function SummaryFigure({
         {label}
       </AppText>
       <FittedText variant="subheading" color={color} align="center">
-        {value ?? '–'}
+        {value ?? NO_RESULT}
       </FittedText>
     </View>
   );

@@ -1,9 +1,10 @@
 import { memo, type ReactElement, useEffect } from 'react';
-import { Keyboard, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { AppText, getMaxFontScale } from '@/components/AppText';
+import { AppText } from '@/components/AppText';
 import type { FieldProps } from '@/components/Field';
 import { TextField } from '@/components/TextField';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { useNumberField } from '@/hooks/useNumberField';
@@ -80,7 +81,7 @@ export function NumberField({
 
   const variant = TEXT_VARIANTS[size];
   const { width, onLayout } = useLayoutWidth(Infinity);
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const fontScale = useFontScale(variant);
   const fittedFontSize = Math.max(
     MIN_FONT_SIZE,
     (width - CARET_WIDTH) / estimateTextWidth(field.text, 1),

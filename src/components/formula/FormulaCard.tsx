@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { UnverifiedBadge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { FittedText } from '@/components/FittedText';
-import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { colors, sizes, spacing } from '@/theme';
 import type { Formula, FormulaTerm } from '@/types/formula';
 

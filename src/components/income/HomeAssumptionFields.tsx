@@ -3,9 +3,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { getHomeAssumptions } from '@/calculations/home';
 import { AppText } from '@/components/AppText';
+import { UnverifiedBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { RangeField } from '@/components/form/RangeField';
-import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { Section } from '@/components/Section';
 import { formatRangeInput } from '@/forms/fieldText';
 import type { IncomeValues } from '@/forms/incomeForm';

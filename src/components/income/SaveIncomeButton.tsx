@@ -9,9 +9,9 @@ import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import type { IncomeChanges, IncomeValues } from '@/forms/incomeForm';
 import type { LiveForm } from '@/hooks/useLiveForm';
 import { useNextStep } from '@/hooks/useNextStep';
+import { playHaptic } from '@/services/haptics';
 import { updateProfile } from '@/store/profileStore';
 import { spacing } from '@/theme';
-import { playHaptic } from '@/utils/haptics';
 
 const FIELD_NAMES = {
   'job.pay': 'your income',

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TextField, type TextFieldProps } from '@/components/TextField';
 import { isStorableText } from '@/forms/kitTextLimits';
 import { useAreAmountsHidden } from '@/store/preferencesStore';
 import { spacing, typography } from '@/theme';
-
-import { TextField, type TextFieldProps } from '../TextField';
 
 interface AutosaveFieldProps extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'> {
   savedText: string;

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Footnote } from '@/components/Footnote';
+import { RowCard } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
 import { getNoteError } from '@/forms/kitTextLimits';
 import { updateKit } from '@/store/kitStore';
 import { type EvidenceQuestion, QUESTION_NUMERALS } from '@/text/kit/evidenceQuestions';
 import { fonts, sizes, spacing } from '@/theme';
 import type { Kit } from '@/types/kit';
 
-import { AppText } from '../AppText';
-import { Footnote } from '../Footnote';
-import { RowCard } from '../RowGroup';
-import { Section } from '../Section';
 import { AutosaveField } from './AutosaveField';
 
 interface EvidenceQuestionsProps {

@@ -4,17 +4,16 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { showToast } from '@/components/Toast';
 import { getExportError } from '@/forms/kitTextLimits';
 import { useUnmaskedFormatter } from '@/hooks/useFormatter';
 import { createKitPdf } from '@/pdf/kitPdf';
 import { getPaperSize } from '@/pdf/paperSize';
 import { useServices } from '@/providers/servicesContext';
+import { playHaptic } from '@/services/haptics';
 import type { KitContext } from '@/text/kit/kitContext';
 import type { Kit } from '@/types/kit';
-import { playHaptic } from '@/utils/haptics';
-
-import { Button } from '../Button';
-import { showToast } from '../Toast';
 
 interface ExportPdfButtonProps {
   decisionName: string;

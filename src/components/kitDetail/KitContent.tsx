@@ -1,7 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Columns } from '@/components/Columns';
+import { Footnote } from '@/components/Footnote';
+import { OpenRoomButton } from '@/components/twin/OpenRoomButton';
 import { useFormatter } from '@/hooks/useFormatter';
+import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import { selectEvidenceQuestions } from '@/text/kit/evidenceQuestions';
 import { writeFirstPlan } from '@/text/kit/firstPlan';
 import { createKitContext } from '@/text/kit/kitContext';
@@ -9,13 +13,10 @@ import { spacing } from '@/theme';
 import type { RaiseDecision, RaiseTerms } from '@/types/decision';
 import type { Kit } from '@/types/kit';
 
-import { Columns } from '../Columns';
-import { Footnote } from '../Footnote';
 import { EvidenceQuestions } from './EvidenceQuestions';
 import { ExportPdfButton } from './ExportPdfButton';
 import { KitFigures } from './KitFigures';
 import { PlanEditor } from './PlanEditor';
-import { OpenRoomButton } from '../twin/OpenRoomButton';
 
 interface KitContentProps {
   decision: RaiseDecision;
@@ -41,7 +42,8 @@ export function KitContent({ decision, terms, kit }: KitContentProps): ReactElem
           <OpenRoomButton kit={kit} />
         </Columns>
         <Footnote>
-          The PDF shows your amounts. A room never does.{'\n'}An illustrative estimate, not advice.
+          The PDF shows your amounts. A room never does.{'\n'}
+          {ESTIMATE_DISCLAIMER}
         </Footnote>
       </View>
     </>

@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactElement } from 'react';
 
+import { AppText } from '@/components/AppText';
+import { ModelBadge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { ScenarioChart } from '@/components/charts/ScenarioChart';
+import { Footnote } from '@/components/Footnote';
+import { ListRow } from '@/components/ListRow';
+import { RowCard } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import { SplitRow } from '@/components/SplitRow';
 import type { KitContext } from '@/text/kit/kitContext';
 import { LADDER_SCALE_NOTE, listLadderRows } from '@/text/kit/payLadder';
 import { describeScenarios } from '@/text/kit/scenarios';
 import { describeThreshold } from '@/text/kit/threshold';
 
-import { AppText } from '../AppText';
-import { ModelBadge } from '../Badge';
-import { Card } from '../Card';
-import { ScenarioChart } from '../charts/ScenarioChart';
-import { Footnote } from '../Footnote';
-import { ListRow } from '../ListRow';
-import { RowCard } from '../RowGroup';
-import { Section } from '../Section';
-import { SplitRow } from '../SplitRow';
 import { ScenarioCard } from './ScenarioCard';
 import { ThresholdCard } from './ThresholdCard';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DialIcon } from '../artwork/DialIcon';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { InfoCallout } from '../InfoCallout';
+import { DialIcon } from '@/components/artwork/DialIcon';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { InfoCallout } from '@/components/InfoCallout';
 
 export function MissingFiguresPrompt({ decisionId }: { decisionId: string }): ReactElement {
   const navigation = useNavigation();

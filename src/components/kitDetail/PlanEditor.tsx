@@ -3,13 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { Footnote } from '@/components/Footnote';
+import { Section } from '@/components/Section';
 import { getPlanError, MAX_PLAN_LINE_COUNT } from '@/forms/kitTextLimits';
 import { updateKit } from '@/store/kitStore';
 import { spacing } from '@/theme';
 import type { Kit } from '@/types/kit';
 
-import { Footnote } from '../Footnote';
-import { Section } from '../Section';
 import { AutosaveField } from './AutosaveField';
 
 const LINE_HEIGHT = 26;

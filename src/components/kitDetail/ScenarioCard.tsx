@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card, CardInset } from '@/components/Card';
+import { EmphasizedText } from '@/components/EmphasizedText';
+import { FittedText } from '@/components/FittedText';
+import { SplitRow } from '@/components/SplitRow';
 import { type ScenarioText, SCRIPT_LABELS } from '@/text/kit/scenarios';
 import { colors, spacing } from '@/theme';
-
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card, CardInset } from '../Card';
-import { EmphasizedText } from '../EmphasizedText';
-import { FittedText } from '../FittedText';
-import { SplitRow } from '../SplitRow';
 
 interface ScriptLineProps {
   label: string;

@@ -4,18 +4,17 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { DialIcon } from '@/components/artwork/DialIcon';
+import { Card, CardInset } from '@/components/Card';
+import { EmphasizedText } from '@/components/EmphasizedText';
+import { FittedText } from '@/components/FittedText';
+import { Icon } from '@/components/Icon';
+import { rowStyles } from '@/components/RowContent';
+import { RowGroup } from '@/components/RowGroup';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ThresholdText } from '@/text/kit/threshold';
 import { spacing } from '@/theme';
-
-import { AppText } from '../AppText';
-import { DialIcon } from '../artwork/DialIcon';
-import { Card, CardInset } from '../Card';
-import { EmphasizedText } from '../EmphasizedText';
-import { FittedText } from '../FittedText';
-import { Icon } from '../Icon';
-import { rowStyles } from '../RowContent';
-import { RowGroup } from '../RowGroup';
 
 /** A longer amount needs the whole width of the card. */
 const MAX_AMOUNT_LENGTH_WITH_DIAL = 10;

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getBounds, isRange } from '@/calculations/estimate';
+import { isRange } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
 import { ModelBadge } from '@/components/Badge';
 import { Card, CardInset } from '@/components/Card';
@@ -12,7 +12,12 @@ import { Icon } from '@/components/Icon';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { describeMedianMultiple, getLensHeadline, roundModelledPay } from '@/text/incomeLens';
+import {
+  describeMedianMultiple,
+  formatMiddleHalf,
+  getLensHeadline,
+  roundModelledPay,
+} from '@/text/incomeLens';
 import { sizes, spacing } from '@/theme';
 import type { IncomeOverview } from '@/types/incomeOverview';
 
@@ -39,10 +44,6 @@ export function IncomeLensCard({ overview, onExplain }: IncomeLensCardProps): Re
   const isStacked = useIsLargeText();
   const { home, localPercentile, incomeLens } = overview;
   const isUnverified = isRange(localPercentile);
-  const middleHalf = {
-    min: getBounds(incomeLens.lowerQuartile).min,
-    max: getBounds(incomeLens.upperQuartile).max,
-  };
 
   return (
     <Card tone="model">
@@ -64,10 +65,7 @@ export function IncomeLensCard({ overview, onExplain }: IncomeLensCardProps): Re
       <CardInset>
         <PayRow
           label={isUnverified ? 'Middle half is within' : 'Middle half earns'}
-          pay={formatter.formatWholeMoney(
-            roundModelledPay(middleHalf),
-            home.place.country.currency,
-          )}
+          pay={formatMiddleHalf(incomeLens, home.place.country.currency, formatter)}
         />
       </CardInset>
       <CardInset style={styles.otherPlaces}>

@@ -13,6 +13,7 @@ import { FormulaButton } from '@/components/formula/FormulaButton';
 import { RowCard } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { useFormatter } from '@/hooks/useFormatter';
+import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import { buildLifeHourFormula } from '@/text/formulas/lifeHourFormula';
 import { buildIncomeLensFormula } from '@/text/formulas/positionFormulas';
 import { describeExchangeRate } from '@/text/place';
@@ -88,9 +89,7 @@ export const IncomeView = memo(function IncomeView({
           onPress={() => navigation.navigate('Share', { kind: 'position' })}
         />
       </Columns>
-      <Footnote>
-        {[...new Set(exchangeRates), 'An illustrative estimate, not advice.'].join('\n')}
-      </Footnote>
+      <Footnote>{[...new Set(exchangeRates), ESTIMATE_DISCLAIMER].join('\n')}</Footnote>
     </Screen>
   );
 });

@@ -5,12 +5,12 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isRange } from '@/calculations/estimate';
+import { AmountFigure } from '@/components/AmountFigure';
 import { AppText } from '@/components/AppText';
+import { UnverifiedBadge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Icon } from '@/components/Icon';
-import { AmountFigure } from '@/components/place/AmountFigure';
-import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type ChangeDirection, getChangeDirection } from '@/text/change';

@@ -13,6 +13,7 @@ import { createOfferSchema, createOfferValues, formatOfferValues } from '@/forms
 import { useLiveForm } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { saveDecision, useDecision } from '@/store/decisionStore';
+import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import type { OfferDecision, OfferTerms, OfferValues } from '@/types/offer';
 
 import { BaselineNotice } from './BaselineNotice';
@@ -79,7 +80,7 @@ export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProp
           onChange={(checkedFactors) => updateDecision({ checkedFactors })}
         />
         <SaveOfferButton decision={decision} form={form} />
-        <Footnote>An illustrative estimate, not advice.</Footnote>
+        <Footnote>{ESTIMATE_DISCLAIMER}</Footnote>
       </FormScreen>
     </LiveFormProvider>
   );

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 
-import type { FieldProps } from '@/components/Field';
-import { PickerButton } from '@/components/PickerField';
-import { getCurrency, searchCurrencies } from '@/data/currencies';
+import { searchCurrencies } from '@/data/currencies';
 import type { Currency } from '@/types/place';
 import type { SelectOption } from '@/types/selectOption';
 
 import { SearchPicker, type TriggerRenderer } from './SearchPicker';
 
-interface CurrencyPickerProps extends FieldProps {
+interface CurrencyPickerProps {
+  label: string;
   /** An ISO 4217 code. */
   value: string | null;
   onChange: (code: string) => void;
-  /** Replaces the closed field. */
-  renderTrigger?: TriggerRenderer;
+  /** Renders the closed field. */
+  renderTrigger: TriggerRenderer;
 }
 
 function describeCurrency({ code, name }: Currency): string {
@@ -27,29 +26,14 @@ function searchCurrencyOptions(query: string): SelectOption[] {
   }));
 }
 
-export function CurrencyPicker({
-  value,
-  onChange,
-  renderTrigger,
-  ...fieldProps
-}: CurrencyPickerProps): ReactElement {
-  const renderButton: TriggerRenderer = (openPicker) => (
-    <PickerButton
-      {...fieldProps}
-      valueLabel={value === null ? 'Choose a currency' : describeCurrency(getCurrency(value))}
-      onPress={openPicker}
-    />
-  );
-
+export function CurrencyPicker({ label, ...pickerProps }: CurrencyPickerProps): ReactElement {
   return (
     <SearchPicker
-      title={fieldProps.label}
+      title={label}
       searchLabel="Search a currency"
       noResultsMessage="No currency matches. Try its three-letter code, such as EUR."
       searchOptions={searchCurrencyOptions}
-      value={value}
-      onChange={onChange}
-      renderTrigger={renderTrigger ?? renderButton}
+      {...pickerProps}
     />
   );
 }

@@ -11,8 +11,3 @@ const assumptionsBadge = <Badge label={COVERAGE_LABELS.unprofiled} />;
 export function PlaceBadge({ place }: { place: Place }): ReactElement {
   return place.profile ? profileBadge : assumptionsBadge;
 }
-
-/** Marks a figure that depends on a place without a profile. */
-export function UnverifiedBadge(): ReactElement {
-  return <Badge label="no verified data" tone="warning" />;
-}

@@ -3,14 +3,14 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { isRange } from '@/calculations/estimate';
 import { AppText } from '@/components/AppText';
+import { UnverifiedBadge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
-import { NO_RESULT } from '@/text/destination';
 import { colors, type Tone, typography } from '@/theme';
 import type { Estimate } from '@/types/estimate';
 import type { Place } from '@/types/place';
+import { NO_RESULT } from '@/utils/formatter';
 import { roundEstimate } from '@/utils/rounding';
 
 function IndexText({ value }: { value: Estimate }): ReactNode {

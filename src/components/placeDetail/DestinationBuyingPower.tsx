@@ -10,11 +10,12 @@ import { MetricRow } from '@/components/MetricRow';
 import { ChangeBadge } from '@/components/place/ChangeBadge';
 import { Divider } from '@/components/RowGroup';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeBuyingPowerChange, describeTaxBasis, NO_RESULT } from '@/text/destination';
+import { describeBuyingPowerChange, describeTaxBasis } from '@/text/destination';
 import { spacing } from '@/theme';
 import type { DestinationResult } from '@/types/destination';
 import type { Estimate } from '@/types/estimate';
 import type { Place } from '@/types/place';
+import { NO_RESULT } from '@/utils/formatter';
 
 import { BuyingPowerCard } from './BuyingPowerCard';
 

@@ -2,16 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isRange } from '@/calculations/estimate';
+import { AmountFigure } from '@/components/AmountFigure';
 import { AppText } from '@/components/AppText';
+import { UnverifiedBadge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { AmountFigure } from '@/components/place/AmountFigure';
-import { UnverifiedBadge } from '@/components/place/PlaceBadge';
 import { SplitRow } from '@/components/SplitRow';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeEquivalentPay, NO_RESULT } from '@/text/destination';
+import { describeEquivalentPay } from '@/text/destination';
 import { spacing } from '@/theme';
 import type { Estimate } from '@/types/estimate';
 import type { JobTerms } from '@/types/job';
+import { NO_RESULT } from '@/utils/formatter';
 
 interface EquivalentPayCardProps {
   /** Null while an assumption is missing or invalid. */

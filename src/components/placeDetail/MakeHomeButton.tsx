@@ -5,9 +5,9 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { showToast } from '@/components/Toast';
+import { playHaptic } from '@/services/haptics';
 import { changeHomePlace, useProfile } from '@/store/profileStore';
 import type { Place } from '@/types/place';
-import { playHaptic } from '@/utils/haptics';
 
 export function MakeHomeButton({ place }: { place: Place }): ReactElement {
   const { income, currency } = useProfile();

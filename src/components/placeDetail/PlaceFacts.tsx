@@ -9,7 +9,7 @@ import { RowCard } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { hasProfile } from '@/data/places';
 import { useFormatter } from '@/hooks/useFormatter';
-import { roundModelledPay } from '@/text/incomeLens';
+import { formatMiddleHalf } from '@/text/incomeLens';
 import { describeRelativePrice } from '@/text/place';
 import type { HomeModel } from '@/types/incomeOverview';
 import type { Place, ProfiledPlace } from '@/types/place';
@@ -18,10 +18,11 @@ function ProfileFacts({ place, home }: { place: ProfiledPlace; home: HomeModel }
   const formatter = useFormatter();
   const { profile, country } = place;
   const { relativePrice } = calculatePlacePrices(place, home, null);
-  const { lowerQuartile, upperQuartile } = calculateIncomeQuartiles(profile);
-  const middleHalf = [lowerQuartile, upperQuartile]
-    .map((quartile) => formatter.formatWholeMoney(roundModelledPay(quartile), country.currency))
-    .join(' to ');
+  const middleHalf = formatMiddleHalf(
+    calculateIncomeQuartiles(profile),
+    country.currency,
+    formatter,
+  );
 
   return (
     <Section

@@ -2,6 +2,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SignInButtons } from '@/components/account/SignInButtons';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
+import { SplitRow } from '@/components/SplitRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { type CheckoutControls, useCheckout } from '@/hooks/useCheckout';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
@@ -9,11 +14,6 @@ import { useSession } from '@/hooks/useSession';
 import { spacing } from '@/theme';
 
 import { CheckoutNotice } from './CheckoutNotice';
-import { SignInButtons } from '../account/SignInButtons';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Footnote } from '../Footnote';
-import { SplitRow } from '../SplitRow';
 
 const PROGRESS_TEXT = 'Completing your purchase…';
 

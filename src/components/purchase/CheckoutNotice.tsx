@@ -6,13 +6,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
+import { Banner } from '@/components/Banner';
+import { ErrorBanner } from '@/components/ErrorNotice';
 import type { CheckoutState } from '@/hooks/useCheckout';
 import { ApiError, hasErrorCode } from '@/services/api/apiError';
 import { describeError, OFFLINE_TITLE } from '@/text/errorText';
 
 import { RefundButton } from './RefundButton';
-import { Banner } from '../Banner';
-import { ErrorBanner } from '../ErrorNotice';
 
 const NOTICES = {
   offline: {

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
+import { ErrorBanner, showErrorToast } from '@/components/ErrorNotice';
 import { useUnfinishedPurchases } from '@/hooks/useUnfinishedPurchases';
 import { useServices } from '@/providers/servicesContext';
 
 import { RefundButton } from './RefundButton';
-import { Button } from '../Button';
-import { ErrorBanner, showErrorToast } from '../ErrorNotice';
 
 /** A duplicate payment stays unfinished until this is dismissed, so the notice survives a restart. */
 export function DuplicatePurchaseNotice(): ReactElement | null {

@@ -6,8 +6,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FeatureRow } from '../FeatureRow';
-import { Section } from '../Section';
+import { FeatureRow } from '@/components/FeatureRow';
+import { Section } from '@/components/Section';
 
 const KIT_FEATURES = [
   {

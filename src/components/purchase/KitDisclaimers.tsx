@@ -1,10 +1,10 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactElement } from 'react';
 
-import { AppText } from '../AppText';
-import { BulletRow } from '../BulletRow';
-import { Card } from '../Card';
-import { Divider } from '../RowGroup';
+import { AppText } from '@/components/AppText';
+import { BulletRow } from '@/components/BulletRow';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/RowGroup';
 
 export function KitDisclaimers(): ReactElement {
   return (

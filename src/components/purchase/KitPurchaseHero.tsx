@@ -2,13 +2,12 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { DialIcon } from '@/components/artwork/DialIcon';
+import { Card, CardInset } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
-
-import { AppText } from '../AppText';
-import { DialIcon } from '../artwork/DialIcon';
-import { Card, CardInset } from '../Card';
-import { Icon } from '../Icon';
 
 interface KitPurchaseHeroProps {
   decisionName: string;

@@ -2,10 +2,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { showErrorToast } from '@/components/ErrorNotice';
 import { useServices } from '@/providers/servicesContext';
-
-import { Button } from '../Button';
-import { showErrorToast } from '../ErrorNotice';
 
 const REFUND_URL_BY_STORE = {
   app_store: 'https://reportaproblem.apple.com',

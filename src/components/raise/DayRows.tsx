@@ -4,7 +4,7 @@ import { useFieldLink } from '@/hooks/useFieldLink';
 import { type CountField, useDayFields } from '@/hooks/useJobFields';
 
 import { CompactStepper } from './CompactStepper';
-import { ComparisonContext, ComparisonRow, RowHeading } from './ComparisonRow';
+import { ComparisonContext, JobRow, RowHeading } from './JobRow';
 
 interface DayRowProps {
   path: 'workdaysWeek' | 'remoteDaysWeek';
@@ -29,7 +29,7 @@ function DayRow({ path, label, caption, currentField, newField }: DayRowProps): 
   }
 
   return (
-    <ComparisonRow heading={<RowHeading label={label} caption={caption} />}>
+    <JobRow heading={<RowHeading label={label} caption={caption} />}>
       <CompactStepper
         {...currentField}
         label={`${label} today`}
@@ -37,7 +37,7 @@ function DayRow({ path, label, caption, currentField, newField }: DayRowProps): 
         onChange={changeCurrentCount}
       />
       <CompactStepper {...newField} label={`${label} with raise`} onChange={changeNewCount} />
-    </ComparisonRow>
+    </JobRow>
   );
 }
 

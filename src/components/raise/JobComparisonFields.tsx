@@ -9,8 +9,8 @@ import { useAnnualTotal } from '@/hooks/useJobFields';
 import { GROSS_PAY_HINT } from '@/text/pay';
 import { spacing } from '@/theme';
 
-import { ComparisonContext, ComparisonRow } from './ComparisonRow';
 import { DayRows } from './DayRows';
+import { ComparisonContext, JobRow } from './JobRow';
 import { NumberRow, TimeRow } from './NumberRow';
 import { PayPeriodButton } from './PayPeriodButton';
 import { RaisePresets } from './RaisePresets';
@@ -25,13 +25,13 @@ function AnnualTotals({ currency }: { currency: string }): ReactElement | null {
   if (totals.every((total) => total === null)) return null;
 
   return (
-    <ComparisonRow>
+    <JobRow>
       {totals.map((total, index) => (
         <FittedText key={index} variant="caption" color="textMuted">
           {total === null ? '' : `${total} a year`}
         </FittedText>
       ))}
-    </ComparisonRow>
+    </JobRow>
   );
 }
 
@@ -55,14 +55,14 @@ export function JobComparisonFields({
     <ComparisonContext value={layout}>
       <Footnote align="left">Pay before tax. {GROSS_PAY_HINT}</Footnote>
       <View style={styles.table}>
-        <ComparisonRow>
+        <JobRow>
           <AppText aria-hidden variant="overline" color="textMuted">
             Today
           </AppText>
           <AppText aria-hidden variant="overline" color="accent">
             With raise
           </AppText>
-        </ComparisonRow>
+        </JobRow>
         <NumberRow
           path="pay.amount"
           label="Income"

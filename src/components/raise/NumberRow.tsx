@@ -8,7 +8,7 @@ import { useFieldLink } from '@/hooks/useFieldLink';
 import { useParseResultStore } from '@/hooks/useLiveForm';
 import type { RaiseValues } from '@/types/formValues';
 
-import { ComparisonContext, ComparisonRow, RowHeading } from './ComparisonRow';
+import { ComparisonContext, JobRow, RowHeading } from './JobRow';
 
 interface NumberRowProps {
   path: 'pay.amount' | 'weeklyHours' | 'commuteMinDaily';
@@ -35,7 +35,7 @@ export function NumberRow({
 
   return (
     <>
-      <ComparisonRow heading={heading}>
+      <JobRow heading={heading}>
         <NumberField
           isLabelHidden
           size="compact"
@@ -57,13 +57,13 @@ export function NumberRow({
           onEdit={onEditNew}
           onErrorChange={setNewError}
         />
-      </ComparisonRow>
+      </JobRow>
       {error !== undefined && (
-        <ComparisonRow>
+        <JobRow>
           <View style={currentError === undefined && styles.newJobError}>
             <FieldError message={error} />
           </View>
-        </ComparisonRow>
+        </JobRow>
       )}
     </>
   );

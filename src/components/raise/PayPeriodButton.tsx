@@ -12,7 +12,7 @@ import { PAY_PERIOD_UNITS } from '@/text/pay';
 import { sizes } from '@/theme';
 import type { RaiseValues } from '@/types/formValues';
 
-import { ComparisonContext, RowHeading } from './ComparisonRow';
+import { ComparisonContext, RowHeading } from './JobRow';
 
 /** The heading of the income row. It opens a sheet that sets the pay period of each job. */
 export function PayPeriodButton(): ReactElement {

@@ -11,6 +11,7 @@ import { Footnote } from '@/components/Footnote';
 import { useDecisionSave } from '@/hooks/useDecisionSave';
 import type { ParseResultStore } from '@/hooks/useLiveForm';
 import { saveRaiseTerms } from '@/store/saveRaiseTerms';
+import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import { spacing } from '@/theme';
 import type { RaiseDecision, RaiseTerms } from '@/types/decision';
 import type { Kit } from '@/types/kit';
@@ -71,7 +72,7 @@ export function RaiseActions({ form, decision, kit }: RaiseActionsProps): ReactE
           />
         )}
       </Columns>
-      <Footnote>An illustrative estimate, not advice.</Footnote>
+      <Footnote>{ESTIMATE_DISCLAIMER}</Footnote>
       <SaveRaiseSheet {...sheetProps} decision={decision} onSubmit={submitSheet} />
     </View>
   );

@@ -12,7 +12,7 @@ import { spacing } from '@/theme';
 import type { RaiseValues } from '@/types/formValues';
 import { isDeepEqual } from '@/utils/isDeepEqual';
 
-import { ComparisonRow, RowHeading } from './ComparisonRow';
+import { JobRow, RowHeading } from './JobRow';
 
 const PRESET_RAISES = [0.03, 0.05, 0.1];
 
@@ -37,7 +37,7 @@ export function RaisePresets({ currency }: { currency: string }): ReactElement {
   }
 
   return (
-    <ComparisonRow heading={<RowHeading label="Or add" caption="to today’s pay" />}>
+    <JobRow heading={<RowHeading label="Or add" caption="to today’s pay" />}>
       <View role="radiogroup" aria-label="Add to today’s pay" style={styles.chips}>
         {PRESET_RAISES.map((raise) => (
           <Chip
@@ -49,7 +49,7 @@ export function RaisePresets({ currency }: { currency: string }): ReactElement {
           />
         ))}
       </View>
-    </ComparisonRow>
+    </JobRow>
   );
 }
 

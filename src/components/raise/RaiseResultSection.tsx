@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DialIcon } from '@/components/artwork/DialIcon';
+import { LegendDot } from '@/components/charts/LegendDot';
 import { EmptyState } from '@/components/EmptyState';
 import { Section } from '@/components/Section';
 import { useDebouncedForm } from '@/hooks/useDebouncedForm';
 import { type LiveForm, useParsedValues } from '@/hooks/useLiveForm';
 import { useNextStep } from '@/hooks/useNextStep';
 import { RAISE_FIELD_NAMES } from '@/text/raiseFormText';
-import { colors, radii, spacing } from '@/theme';
+import { colors } from '@/theme';
 import type { RaiseTerms } from '@/types/decision';
 import type { RaiseValues } from '@/types/formValues';
 
@@ -38,7 +39,7 @@ function LiveResult({ form, currency }: RaiseResultSectionProps): ReactElement {
 export function RaiseResultSection(props: RaiseResultSectionProps): ReactElement {
   const liveIndicator = (
     <View style={styles.indicator}>
-      <View style={styles.dot} />
+      <LegendDot color={colors.positive} />
       <AppText variant="caption" color="textMuted">
         Updates as you type
       </AppText>
@@ -54,10 +55,4 @@ export function RaiseResultSection(props: RaiseResultSectionProps): ReactElement
 
 const styles = StyleSheet.create({
   indicator: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  dot: {
-    width: spacing.small,
-    height: spacing.small,
-    borderRadius: radii.pill,
-    backgroundColor: colors.positive,
-  },
 });

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SignInButtons } from '@/components/account/SignInButtons';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { LogoTile } from '@/components/LogoTile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSession } from '@/hooks/useSession';
 import { spacing } from '@/theme';
-
-import { SignInButtons } from '../account/SignInButtons';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { LogoTile } from '../LogoTile';
 
 const PROVIDER_NAMES = { apple: 'Apple', google: 'Google' };
 

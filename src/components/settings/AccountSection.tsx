@@ -2,15 +2,14 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
+import { showErrorToast } from '@/components/ErrorNotice';
+import { ListRow } from '@/components/ListRow';
+import { RowCard } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/providers/servicesContext';
 import { signOut } from '@/services/accountActions';
-
-import { showErrorToast } from '../ErrorNotice';
-import { ListRow } from '../ListRow';
-import { RowCard } from '../RowGroup';
-import { Section } from '../Section';
 
 export function AccountSection(): ReactElement {
   const services = useServices();

@@ -1,9 +1,10 @@
 import Eraser from 'lucide-react-native/icons/eraser';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef } from 'react';
 
-import { RemovalList } from './RemovalList';
-import { AppText } from '../AppText';
-import { ConfirmationDialog } from '../ConfirmationDialog';
+import { AppText } from '@/components/AppText';
+import { BulletList } from '@/components/BulletList';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 
 const TEXT_BY_REASON = {
   requested: {
@@ -21,7 +22,7 @@ const REMOVED_ITEMS = [
   'Your income, home and household',
   'Your decisions, drafts and kits',
   'Exported cards and PDFs',
-];
+].map((text) => ({ icon: X, text }));
 
 export type ClearDataReason = keyof typeof TEXT_BY_REASON;
 
@@ -61,7 +62,7 @@ export function ClearDataDialog({
       onClose={() => closeDialog(false)}
       onHidden={reportConfirmation}
     >
-      <RemovalList items={REMOVED_ITEMS} />
+      <BulletList items={REMOVED_ITEMS} iconColor="negative" color="textPrimary" />
       {reason === 'requested' && (
         <AppText variant="small" color="textSecondary">
           A kit can be restored after you sign in, but not its figures, notes or plan.

@@ -5,6 +5,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
+import { ListRow } from '@/components/ListRow';
+import { RowCard } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import { showToast } from '@/components/Toast';
 import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/providers/servicesContext';
 import { clearLocalData } from '@/services/accountActions';
@@ -12,10 +16,6 @@ import type { ApiSchemas } from '@/services/api/sendRequest';
 
 import { ClearDataDialog, type ClearDataReason } from './ClearDataDialog';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { ListRow } from '../ListRow';
-import { RowCard } from '../RowGroup';
-import { Section } from '../Section';
-import { showToast } from '../Toast';
 
 const INSTRUCTION_DURATION_MS = 15_000;
 

@@ -1,17 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { BulletList } from '@/components/BulletList';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { TextField } from '@/components/TextField';
 import { useServices } from '@/providers/servicesContext';
 import { hasErrorCode } from '@/services/api/apiError';
 import type { ApiSchemas } from '@/services/api/sendRequest';
 import { describeError } from '@/text/errorText';
 import { fonts } from '@/theme';
-
-import { RemovalList } from './RemovalList';
-import { ConfirmationDialog } from '../ConfirmationDialog';
-import { TextField } from '../TextField';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -19,7 +19,7 @@ const REMOVED_ITEMS = [
   'Your account, matches and messages',
   'Your kits, which cannot be restored',
   'Everything saved on this phone',
-];
+].map((text) => ({ icon: X, text }));
 
 /** `onDeleted` and `onUnauthorized` are called once the dialog is gone. */
 interface DeleteAccountDialogProps {
@@ -75,7 +75,7 @@ export function DeleteAccountDialog({
       onClose={cancelDeletion}
       onHidden={reportOutcome}
     >
-      <RemovalList items={REMOVED_ITEMS} />
+      <BulletList items={REMOVED_ITEMS} iconColor="negative" color="textPrimary" />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         value={typedText}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { INCOME_BAND_COUNT } from '@/calculations/incomeBand';
+import { AppText } from '@/components/AppText';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Member } from '@/services/api/twinTypes';
 import { formatIncomeBand } from '@/text/twin/journey';
 import { colors, spacing } from '@/theme';
 
 import { MEMBER_TINTS } from './memberTints';
-import { AppText, getMaxFontScale } from '../AppText';
 
 const BANDS = Array.from({ length: INCOME_BAND_COUNT }, (_, index) => index + 1);
 
@@ -21,7 +22,7 @@ interface BandMeterProps {
 }
 
 export function BandMeter({ member, incomeBand }: BandMeterProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('small'));
+  const fontScale = useFontScale('small');
   const tint = MEMBER_TINTS[member];
   const name = member === 'you' ? 'You' : 'Twin';
   const value = formatIncomeBand(incomeBand);

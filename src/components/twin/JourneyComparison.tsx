@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { LegendDot } from '@/components/charts/LegendDot';
+import { Divider } from '@/components/RowGroup';
+import { SplitRow } from '@/components/SplitRow';
 import type { JourneyBand, Member } from '@/services/api/twinTypes';
 import { CAREER_STAGE_TEXT } from '@/text/twin/journey';
-import { colors, radii, spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { BandMeter } from './BandMeter';
 import { MEMBER_TINTS } from './memberTints';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Divider } from '../RowGroup';
-import { SplitRow } from '../SplitRow';
 
 export type Journeys = Record<Member, JourneyBand>;
 
 function MemberValue({ member, value }: { member: Member; value: string }): ReactElement {
   return (
     <View style={styles.value}>
-      <View style={[styles.dot, { backgroundColor: colors[MEMBER_TINTS[member]] }]} />
+      <LegendDot color={colors[MEMBER_TINTS[member]]} />
       <AppText variant="small" weight="medium">
         {value}
       </AppText>
@@ -25,7 +26,7 @@ function MemberValue({ member, value }: { member: Member; value: string }): Reac
   );
 }
 
-function ComparisonRow({ label, you, twin }: Record<'label' | Member, string>): ReactElement {
+function JourneyRow({ label, you, twin }: Record<'label' | Member, string>): ReactElement {
   return (
     <SplitRow accessible aria-label={`${label}. You: ${you}. Twin: ${twin}.`}>
       <AppText variant="small" color="textSecondary">
@@ -63,9 +64,9 @@ export function JourneyComparison({
         <BandMeter member="twin" incomeBand={twin.incomeBand} />
       </View>
       <Divider />
-      <ComparisonRow label="Region" you={you.region} twin={twin.region} />
+      <JourneyRow label="Region" you={you.region} twin={twin.region} />
       <Divider />
-      <ComparisonRow
+      <JourneyRow
         label="Career stage"
         you={CAREER_STAGE_TEXT[you.careerStage].label}
         twin={CAREER_STAGE_TEXT[twin.careerStage].label}
@@ -79,5 +80,4 @@ const styles = StyleSheet.create({
   values: { maxWidth: '100%', columnGap: spacing.small },
   // The longest region fits in `minWidth`, which aligns the columns of both rows.
   value: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: 105 },
-  dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

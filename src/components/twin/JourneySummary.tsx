@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/Card';
+import { MetricStrip } from '@/components/MetricStrip';
 import type { CareerStage, JourneyBand } from '@/services/api/twinTypes';
 import { CAREER_STAGE_TEXT, formatIncomeBand } from '@/text/twin/journey';
-
-import { Card } from '../Card';
-import { MetricStrip } from '../MetricStrip';
+import { NO_RESULT } from '@/utils/formatter';
 
 interface JourneySummaryProps extends Omit<JourneyBand, 'careerStage'> {
   /** Null until the user chooses one. */
@@ -25,7 +25,7 @@ export function JourneySummary({
           { label: 'Region', value: region },
           {
             label: 'Career stage',
-            value: careerStage ? CAREER_STAGE_TEXT[careerStage].label : '–',
+            value: careerStage ? CAREER_STAGE_TEXT[careerStage].label : NO_RESULT,
           },
         ]}
       />

@@ -2,9 +2,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { DialIcon } from '@/components/artwork/DialIcon';
 import { colors, spacing } from '@/theme';
-
-import { DialIcon } from '../artwork/DialIcon';
 
 type MatchScene = 'matched' | 'waiting' | 'idle' | 'disconnected';
 

@@ -3,13 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Touchable } from '@/components/Touchable';
 import { radii, spacing, type Tone, tones } from '@/theme';
-
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { IconTile } from '../IconTile';
-import { Touchable } from '../Touchable';
 
 interface NoticeLinkProps {
   tone: Tone;
@@ -19,7 +18,7 @@ interface NoticeLinkProps {
   onPress: () => void;
 }
 
-/** A notice about something that needs the user, which opens it when pressed. */
+/** A pressable notice for a pending action. */
 export function NoticeLink({ tone, icon, title, message, onPress }: NoticeLinkProps): ReactElement {
   return (
     <Touchable label={title} accessibilityHint={message} onPress={onPress}>

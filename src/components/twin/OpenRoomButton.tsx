@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/Button';
 import { useHub } from '@/hooks/twin/useTwinQueries';
 import type { Kit } from '@/types/kit';
 
 import { OpenRoomDialog } from './OpenRoomDialog';
-import { Button } from '../Button';
 
 /** Opens the Decision Room of `kit` after a confirmation, returns to it, or says why it cannot. */
 export function OpenRoomButton({ kit }: { kit: Kit }): ReactElement {

@@ -5,15 +5,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 
+import { BulletList } from '@/components/BulletList';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { ErrorBanner } from '@/components/ErrorNotice';
 import { useOpenRoom } from '@/hooks/twin/useTwinMutations';
 import { useHub } from '@/hooks/twin/useTwinQueries';
 import { useSession } from '@/hooks/useSession';
 import { findRoomRefusal } from '@/text/twin/roomRefusal';
 import type { Kit } from '@/types/kit';
-
-import { PointList } from './PointList';
-import { ConfirmationDialog } from '../ConfirmationDialog';
-import { ErrorBanner } from '../ErrorNotice';
 
 const ROOM_POINTS = [
   { icon: LockKeyhole, text: 'Your pay, hours and kit are not shared' },
@@ -71,7 +70,7 @@ export function OpenRoomDialog({ kit, onHidden }: OpenRoomDialogProps): ReactEle
       {opening.isError ? (
         <ErrorBanner error={opening.error} />
       ) : (
-        <PointList points={ROOM_POINTS} color="accent" />
+        <BulletList items={ROOM_POINTS} iconColor="accent" />
       )}
     </ConfirmationDialog>
   );

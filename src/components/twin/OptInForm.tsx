@@ -3,24 +3,24 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { CheckboxRow } from '@/components/CheckboxRow';
+import { ErrorBanner } from '@/components/ErrorNotice';
+import { FieldError } from '@/components/Field';
+import { Footnote } from '@/components/Footnote';
+import { OptionGroup } from '@/components/OptionGroup';
+import { OptionRow } from '@/components/OptionRow';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { useProfileJourney } from '@/hooks/twin/useProfileJourney';
 import { useTwinMutation } from '@/hooks/twin/useTwinMutations';
 import type { JourneyBand } from '@/services/api/twinTypes';
+import { playHaptic } from '@/services/haptics';
 import { CAREER_STAGE_TEXT, CAREER_STAGES } from '@/text/twin/journey';
-import { playHaptic } from '@/utils/haptics';
 
 import { IncomeRequiredBanner } from './hub/IncomeRequiredBanner';
 import { JourneySummary } from './JourneySummary';
-import { OptionGroup } from './OptionGroup';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { CheckboxRow } from '../CheckboxRow';
-import { ErrorBanner } from '../ErrorNotice';
-import { FieldError } from '../Field';
-import { Footnote } from '../Footnote';
-import { OptionRow } from '../OptionRow';
-import { Screen } from '../Screen';
-import { Section } from '../Section';
 
 interface OptInFormProps {
   /** The band on the server. Null until the user opts in, which includes the age confirmation. */

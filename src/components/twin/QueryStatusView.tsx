@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { Screen } from '@/components/Screen';
+
 import { RequestStatusCard } from './RequestStatusCard';
-import { Screen } from '../Screen';
 
 interface QueryStatusViewProps {
   queries: Pick<UseQueryResult, 'error' | 'refetch'>[];

@@ -2,13 +2,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeError } from '@/text/errorText';
 import { colors } from '@/theme';
 
 import { MatchIllustration } from './MatchIllustration';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
 
 const OFFLINE_MESSAGE = 'Member Twin needs a connection. Nothing is waiting to be sent.';
 

@@ -2,12 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { ErrorBanner } from '@/components/ErrorNotice';
+import { showToast } from '@/components/Toast';
 import { useTwinMutation } from '@/hooks/twin/useTwinMutations';
 import type { ApiClient } from '@/services/api/apiClient';
-
-import { ConfirmationDialog } from '../ConfirmationDialog';
-import { ErrorBanner } from '../ErrorNotice';
-import { showToast } from '../Toast';
 
 interface TwinChangeDialogProps {
   icon: LucideIcon;

@@ -3,15 +3,15 @@ import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
+import { Screen, screenStyles } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
 import { useHub } from '@/hooks/twin/useTwinQueries';
 import { useSession } from '@/hooks/useSession';
 import type { Hub } from '@/services/api/twinTypes';
 
 import { SignedOutView } from './hub/SignedOutView';
 import { QueryStatusView } from './QueryStatusView';
-import { IconButton } from '../IconButton';
-import { Screen, screenStyles } from '../Screen';
-import { StackHeader } from '../StackHeader';
 
 interface TwinStackScreenProps {
   title: string;

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../useIsLargeText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const MIN_REGULAR_HEIGHT = 700;
 

@@ -5,7 +5,7 @@ import { calculateIncomeOverview } from '@/calculations/incomeOverview';
 import type { JourneyBand } from '@/services/api/twinTypes';
 import { useProfile } from '@/store/profileStore';
 
-export type ProfileJourney = Omit<JourneyBand, 'careerStage'>;
+type ProfileJourney = Omit<JourneyBand, 'careerStage'>;
 
 /** Returns the parts of the journey band that follow from the profile; null without an income. */
 export function useProfileJourney(): ProfileJourney | null {

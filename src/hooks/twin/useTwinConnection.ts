@@ -1,11 +1,11 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/providers/servicesContext';
 
 import { CATALOGUE_KEY, refetchTwinState, useHub } from './useTwinQueries';
-import { useIsOnline } from '../useIsOnline';
-import { useSession } from '../useSession';
 
 /** Keeps the twin state live while an opted-in member has the app in the foreground. */
 export function useTwinConnection(): void {

@@ -6,10 +6,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/providers/servicesContext';
 import type { Catalogue, Hub, MatchSummary, MessagePage, Room } from '@/services/api/twinTypes';
-
-import { useSession } from '../useSession';
 
 /** The prefix of every query that a message, a match update or a room update can change. */
 const TWIN_STATE_KEY = ['twinState'];

@@ -1,6 +1,7 @@
+import type { Session } from '@/services/sessionStore';
+
 import { readSessionToken } from './authenticator';
 import { type ApiSchemas, sendHttpRequest, type SendRequest } from './sendRequest';
-import type { Session } from '../sessionStore';
 
 export type IdentityCredential = ApiSchemas['SignInRequest'];
 

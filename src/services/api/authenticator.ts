@@ -1,6 +1,7 @@
+import type { Session, SessionStore } from '@/services/sessionStore';
+
 import { ApiError, hasErrorCode } from './apiError';
 import { type ApiSchemas, sendHttpRequest, type SendRequest } from './sendRequest';
-import type { Session, SessionStore } from '../sessionStore';
 
 /** A token this close to its expiry is renewed first, so that it cannot expire in transit. */
 const RENEWAL_MARGIN_MS = 60_000;

@@ -8,10 +8,9 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { IdentityCredential } from '@/services/api/accountApi';
+import type { IdentityProvider, SignInButtonProps } from '@/services/identityProvider';
 import { radii, sizes } from '@/theme';
-
-import type { IdentityCredential } from '../api/accountApi';
-import type { IdentityProvider, SignInButtonProps } from '../identityProvider';
 
 function SignInButton({ onPress }: SignInButtonProps): ReactElement {
   return (

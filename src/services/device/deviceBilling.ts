@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 
+import type { Billing } from '@/services/billing';
+
 import { StoreBilling } from '../../../modules/store-billing';
-import type { Billing } from '../billing';
 
 function requireStoreBilling(): NonNullable<typeof StoreBilling> {
   if (StoreBilling === null) throw new Error('This build has no StoreBilling native module');

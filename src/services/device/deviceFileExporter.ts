@@ -4,8 +4,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-import type { FileExporter } from '../fileExporter';
-import { embedFonts } from '../pdfFonts';
+import type { FileExporter } from '@/services/fileExporter';
+import { embedFonts } from '@/services/pdfFonts';
 
 /** Without it, Android's web view applies the system text size, which overflows a fixed page. */
 const PDF_TEXT_ZOOM_PERCENT = 100;

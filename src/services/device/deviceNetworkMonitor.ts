@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
-import type { NetworkMonitor } from '../networkMonitor';
+import type { NetworkMonitor } from '@/services/networkMonitor';
 
 export const deviceNetworkMonitor: NetworkMonitor = {
   addListener(listener) {

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { TokenStorage } from '../tokenStorage';
+import type { TokenStorage } from '@/services/tokenStorage';
 
 const STORAGE_KEY = 'wagedial.session';
 

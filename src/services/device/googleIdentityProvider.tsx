@@ -2,8 +2,8 @@ import { GoogleSignin, GoogleSigninButton } from '@react-native-google-signin/go
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IdentityCredential } from '../api/accountApi';
-import type { IdentityProvider, SignInButtonProps } from '../identityProvider';
+import type { IdentityCredential } from '@/services/api/accountApi';
+import type { IdentityProvider, SignInButtonProps } from '@/services/identityProvider';
 
 interface GoogleClientIds {
   webClientId: string;

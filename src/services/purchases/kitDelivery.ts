@@ -1,8 +1,9 @@
+import type { PurchaseApi } from '@/services/api/purchaseApi';
+import type { Billing } from '@/services/billing';
+
 import { reconcilePendingDecisions } from './pendingDecisions';
 import { saveRecordedKit } from './saveRecordedKit';
 import { classifyDeliveryError, type UnfinishedPurchase } from './unfinishedPurchase';
-import type { PurchaseApi } from '../api/purchaseApi';
-import type { Billing } from '../billing';
 
 export interface PurchaseContext {
   apiClient: PurchaseApi;

@@ -1,4 +1,5 @@
-import { decisionStore } from '@/store/decisionStore';
+import { hasErrorCode } from '@/services/api/apiError';
+import { findDecision } from '@/store/decisionStore';
 import { findKit, isPurchasePending } from '@/store/kitStore';
 import type { Decision, RaiseDecision, RaiseTerms } from '@/types/decision';
 
@@ -9,7 +10,6 @@ import {
   type PurchaseContext,
 } from './kitDelivery';
 import { addApprovalDeadline, addPendingDecision } from './pendingDecisions';
-import { hasErrorCode } from '../api/apiError';
 
 export type PurchaseOutcome = 'delivered' | 'pending' | 'cancelled';
 
@@ -37,7 +37,7 @@ export async function purchaseKit(
   context: PurchaseContext,
   decisionId: string,
 ): Promise<PurchaseOutcome> {
-  if (!isKitEligible(decisionStore.getState().decisions.find(({ id }) => id === decisionId))) {
+  if (!isKitEligible(findDecision(decisionId))) {
     throw new Error(`decisionId=${decisionId} is not a saved raise or promotion`);
   }
 

@@ -1,10 +1,10 @@
+import { ApiError } from '@/services/api/apiError';
+import type { Services } from '@/services/services';
 import { kitStore } from '@/store/kitStore';
 
 import { deliverUnfinishedPurchases, downloadKits, type PurchaseContext } from './kitDelivery';
 import { purchaseKit, type PurchaseOutcome } from './purchaseKit';
 import type { UnfinishedPurchase } from './unfinishedPurchase';
-import { ApiError } from '../api/apiError';
-import type { Services } from '../services';
 
 export interface DeliveryResult {
   deliveredCount: number;

@@ -1,9 +1,13 @@
-import { createDecisionBase, decisionStore, saveDecision } from '@/store/decisionStore';
+import type { RecordedPurchase } from '@/services/api/purchaseApi';
+import {
+  createDecisionBase,
+  decisionStore,
+  findDecision,
+  saveDecision,
+} from '@/store/decisionStore';
 import { findKit, saveKit } from '@/store/kitStore';
 import { profileStore } from '@/store/profileStore';
 import type { RaiseDecision } from '@/types/decision';
-
-import type { RecordedPurchase } from '../api/purchaseApi';
 
 const RESTORED_DECISION_NAME = 'Restored kit';
 
@@ -25,9 +29,7 @@ function createRestoredDecision(decisionId: string): RaiseDecision {
 /** Resolves once the kit and its decision are on disk. An existing kit keeps its plan and notes. */
 export async function saveRecordedKit(purchase: RecordedPurchase): Promise<void> {
   const { kitId, decisionId, purchaseId, roomUsed } = purchase;
-  const decision =
-    decisionStore.getState().decisions.find(({ id }) => id === decisionId) ??
-    createRestoredDecision(decisionId);
+  const decision = findDecision(decisionId) ?? createRestoredDecision(decisionId);
   const localFields = findKit(decisionId) ?? {
     figuresBoundAt: decision.terms === null ? null : new Date().toISOString(),
     plan: null,

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '../api/apiError';
+import { hasErrorCode } from '@/services/api/apiError';
 
 /** A store transaction that is still open after an attempt to deliver its kit. */
 export interface UnfinishedPurchase {

@@ -1,4 +1,4 @@
-import type { MatchUpdateEvent, RoomStateEvent, TwinMessage } from '../api/twinTypes';
+import type { MatchUpdateEvent, RoomStateEvent, TwinMessage } from '@/services/api/twinTypes';
 
 export interface ServerEvents {
   'match:update': (event: MatchUpdateEvent) => void;

@@ -1,10 +1,11 @@
 import { io, type Socket } from 'socket.io-client';
 
+import { ApiError } from '@/services/api/apiError';
+import type { Authenticator } from '@/services/api/authenticator';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/sendRequest';
+import type { MessageAck, TwinMessage } from '@/services/api/twinTypes';
+
 import type { RealtimeClient, RealtimeListeners, ServerEvents } from './realtimeClient';
-import { ApiError } from '../api/apiError';
-import type { Authenticator } from '../api/authenticator';
-import { REQUEST_TIMEOUT_MS } from '../api/sendRequest';
-import type { MessageAck, TwinMessage } from '../api/twinTypes';
 
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 10_000;

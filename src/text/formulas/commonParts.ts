@@ -1,9 +1,8 @@
+import { describeExchangeRate, WIDENED_RANGE_NOTE } from '@/text/place';
 import type { FormulaStep } from '@/types/formula';
 import type { HomeModel, IncomeOverview } from '@/types/incomeOverview';
 import type { ExchangeRate } from '@/types/place';
 import type { Formatter } from '@/utils/formatter';
-
-import { describeExchangeRate, WIDENED_RANGE_NOTE } from '../place';
 
 export const TAX_RATE_FRACTION_DIGITS = 2;
 const PRICE_LEVEL_FRACTION_DIGITS = 3;

@@ -5,12 +5,12 @@ import {
   PAID_WEEKS_PER_YEAR,
   WORK_WEEKS_PER_YEAR,
 } from '@/calculations/job';
+import { formatCount } from '@/text/count';
 import type { Formula, FormulaStep } from '@/types/formula';
 import type { IncomeOverview } from '@/types/incomeOverview';
 import type { Pay } from '@/types/job';
 import type { Formatter } from '@/utils/formatter';
 
-import { formatCount } from '../count';
 import { buildNetIncomeStep, TAX_RATE_FRACTION_DIGITS } from './commonParts';
 
 function buildAnnualPaySteps(

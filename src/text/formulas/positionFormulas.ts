@@ -1,12 +1,12 @@
 import { isRange } from '@/calculations/estimate';
 import { MODELLED_COUNTRY_COUNT } from '@/calculations/position';
+import { formatMedianMultiple } from '@/text/incomeLens';
+import { describePosition, formatPosition } from '@/text/position';
 import type { Estimate } from '@/types/estimate';
 import type { Formula, FormulaStep } from '@/types/formula';
 import type { HomeModel, IncomeOverview } from '@/types/incomeOverview';
 import type { Formatter } from '@/utils/formatter';
 
-import { formatMedianMultiple } from '../incomeLens';
-import { describePosition, formatPosition } from '../position';
 import {
   buildConversionSteps,
   buildMedianStep,

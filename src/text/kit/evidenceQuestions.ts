@@ -92,7 +92,7 @@ const EVIDENCE_QUESTIONS: EvidenceQuestion[] = [
 ];
 
 /** Returns the questions that have a stored note, including a note that was cleared again. */
-export function listAnsweredQuestions(notes: Kit['notes']): EvidenceQuestion[] {
+function listAnsweredQuestions(notes: Kit['notes']): EvidenceQuestion[] {
   return EVIDENCE_QUESTIONS.filter(({ id }) => id in notes);
 }
 

@@ -3,11 +3,11 @@ import Big from 'big.js';
 import { calculatePeriodPay } from '@/calculations/job';
 import { calculateKitAnalysis } from '@/calculations/kitAnalysis';
 import { getCurrency } from '@/data/currencies';
+import { formatCount } from '@/text/count';
+import { PAY_PERIOD_UNITS } from '@/text/pay';
 import type { RaiseDecision, RaiseTerms } from '@/types/decision';
 import type { KitAnalysis } from '@/types/kitAnalysis';
 import type { Formatter } from '@/utils/formatter';
-
-import { PAY_PERIOD_UNITS } from '../pay';
 
 /** The input of every function that words a kit, for the screen and for the PDF. */
 export interface KitContext extends KitAnalysis {
@@ -47,5 +47,5 @@ export function describeIncomeUnit(context: KitContext, annualIncome: number): s
 }
 
 export function formatRemoteDays(dayCount: number): string {
-  return `${dayCount} remote ${dayCount === 1 ? 'day' : 'days'}`;
+  return formatCount(dayCount, 'remote day');
 }

@@ -1,6 +1,6 @@
+import { getChangeDirection } from '@/text/change';
 import type { ScenarioId } from '@/types/kitAnalysis';
 
-import { getChangeDirection } from '../change';
 import { formatPeriodPay, formatRemoteDays, type KitContext } from './kitContext';
 
 /** Rounding an income up to three significant digits adds less than this fraction to it. */

@@ -1,6 +1,6 @@
+import { getChangeDirection } from '@/text/change';
 import { SCENARIO_IDS, type ScenarioId } from '@/types/kitAnalysis';
 
-import { getChangeDirection } from '../change';
 import { describeIncomeUnit, type KitContext } from './kitContext';
 import {
   isBalancedSetByInflation,

@@ -1,4 +1,5 @@
 import type { Catalogue, CatalogueQuestion, Member, TwinMessage } from '@/services/api/twinTypes';
+import { formatCount } from '@/text/count';
 
 const RETIRED_TEMPLATE_TEXT = 'This message is no longer available.';
 
@@ -37,5 +38,5 @@ export function describeMessage(catalogue: Catalogue, message: TwinMessage): str
 }
 
 export function describeUnansweredCount(count: number, noun: 'question' | 'prompt'): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'} to answer`;
+  return `${formatCount(count, noun)} to answer`;
 }

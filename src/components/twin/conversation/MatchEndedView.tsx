@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { MatchIllustration } from '@/components/twin/MatchIllustration';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-
-import { MatchIllustration } from '../MatchIllustration';
 
 const TITLE = 'This match has ended';
 

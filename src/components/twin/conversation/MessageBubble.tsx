@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { MEMBER_TINTS } from '@/components/twin/memberTints';
 import type { TwinMessage } from '@/services/api/twinTypes';
 import { getMessageTitle } from '@/text/twin/messages';
 import { colors, spacing } from '@/theme';
-
-import { MEMBER_TINTS } from '../memberTints';
 
 interface MessageBubbleProps {
   message: TwinMessage;

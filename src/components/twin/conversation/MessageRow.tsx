@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { JourneyComparison, type Journeys } from '@/components/twin/JourneyComparison';
+import { MEMBER_TINTS } from '@/components/twin/memberTints';
 import { useTimeFormatter } from '@/hooks/twin/useTimeFormatter';
 import type { Catalogue, TwinMessage } from '@/services/api/twinTypes';
 import { findQuestion, getMessageTitle, getTemplateText } from '@/text/twin/messages';
 import { spacing } from '@/theme';
 
 import { MessageBubble } from './MessageBubble';
-import { JourneyComparison, type Journeys } from '../JourneyComparison';
-import { MEMBER_TINTS } from '../memberTints';
 
 export interface MessageContext {
   catalogue: Catalogue;

@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { Divider } from '@/components/RowGroup';
+import { MatchIllustration } from '@/components/twin/MatchIllustration';
 import { useIsHeightCompact } from '@/hooks/twin/useIsHeightCompact';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Catalogue, Room, TwinMessage } from '@/services/api/twinTypes';
@@ -17,7 +18,6 @@ import { PromptComposer } from './PromptComposer';
 import { ReplyPicker } from './ReplyPicker';
 import { RoomProgress } from './RoomProgress';
 import { UnansweredNotice } from './UnansweredNotice';
-import { MatchIllustration } from '../MatchIllustration';
 
 const PRIVACY_TITLE = 'Inputs not shared';
 const CLOSED_TEXT = 'This room is closed. Your thread stays open.';

@@ -9,12 +9,11 @@ import { SheetPanel } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { showErrorToast } from '@/components/ErrorNotice';
 import { IconButton } from '@/components/IconButton';
+import { OptionGroup } from '@/components/OptionGroup';
 import { OptionRow } from '@/components/OptionRow';
 import { useIsHeightCompact } from '@/hooks/twin/useIsHeightCompact';
 import { useSendTemplate } from '@/hooks/twin/useTwinMutations';
 import { durations, spacing } from '@/theme';
-
-import { OptionGroup } from '../OptionGroup';
 
 interface TemplateOption {
   id: string;

@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { showErrorToast } from '@/components/ErrorNotice';
+import type { Journeys } from '@/components/twin/JourneyComparison';
+import { QueryStatusView } from '@/components/twin/QueryStatusView';
 import { useTimeFormatter } from '@/hooks/twin/useTimeFormatter';
 import { useCatalogue, useThread } from '@/hooks/twin/useTwinQueries';
 import { ApiError } from '@/services/api/apiError';
@@ -15,8 +17,6 @@ import { MessageList } from './MessageList';
 import { QuestionPicker } from './QuestionPicker';
 import { ReplyPicker } from './ReplyPicker';
 import { UnansweredNotice } from './UnansweredNotice';
-import type { Journeys } from '../JourneyComparison';
-import { QueryStatusView } from '../QueryStatusView';
 
 interface ThreadViewProps {
   match: CurrentMatch;

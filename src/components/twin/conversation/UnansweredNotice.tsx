@@ -1,10 +1,9 @@
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement } from 'react';
 
+import { NoticeLink } from '@/components/twin/NoticeLink';
 import type { Catalogue, TwinMessage } from '@/services/api/twinTypes';
 import { describeUnansweredCount, getTemplateText } from '@/text/twin/messages';
-
-import { NoticeLink } from '../NoticeLink';
 
 interface UnansweredNoticeProps {
   catalogue: Catalogue;

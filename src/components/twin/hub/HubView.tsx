@@ -3,6 +3,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback } from 'react';
 
 import { Badge } from '@/components/Badge';
+import { RequestStatusCard } from '@/components/twin/RequestStatusCard';
+import type { SafetyRequest } from '@/components/twin/safety/SafetyDialog';
 import { useHub } from '@/hooks/twin/useTwinQueries';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
@@ -15,8 +17,6 @@ import { SignedOutView } from './SignedOutView';
 import { SuspendedView } from './SuspendedView';
 import { ToolLinks } from './ToolLinks';
 import { WaitingView } from './WaitingView';
-import { RequestStatusCard } from '../RequestStatusCard';
-import type { SafetyRequest } from '../safety/SafetyDialog';
 
 const OFFLINE_ERROR = new ApiError('offline');
 

@@ -4,10 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
 import type { ReactElement } from 'react';
 
+import { BulletList } from '@/components/BulletList';
 import { EmptyState } from '@/components/EmptyState';
-
-import { MatchIllustration } from '../MatchIllustration';
-import { PointList } from '../PointList';
+import { MatchIllustration } from '@/components/twin/MatchIllustration';
 
 const POINTS = [
   { icon: EyeOff, text: 'Broad bands, never your exact income' },
@@ -24,7 +23,7 @@ export function IntroductionCard(): ReactElement {
       title="One person on a similar path"
       message="Compare journeys with a real member who has also chosen to take part."
     >
-      <PointList points={POINTS} color="model" />
+      <BulletList items={POINTS} iconColor="model" />
     </EmptyState>
   );
 }

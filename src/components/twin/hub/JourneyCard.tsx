@@ -6,9 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { showErrorToast } from '@/components/ErrorNotice';
+import { JourneyComparison, type Journeys } from '@/components/twin/JourneyComparison';
 import { useTwinMutation } from '@/hooks/twin/useTwinMutations';
-
-import { JourneyComparison, type Journeys } from '../JourneyComparison';
 
 interface JourneyCardProps {
   journeys: Journeys;

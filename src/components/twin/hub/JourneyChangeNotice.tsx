@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
+import { NoticeLink } from '@/components/twin/NoticeLink';
 import { useProfileJourney } from '@/hooks/twin/useProfileJourney';
 import type { JourneyBand } from '@/services/api/twinTypes';
-
-import { NoticeLink } from '../NoticeLink';
 
 /** Offers an update when the profile no longer gives `sharedBand`. Nothing is sent unasked. */
 export function JourneyChangeNotice({

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { showErrorToast } from '@/components/ErrorNotice';
 import { Footnote } from '@/components/Footnote';
 import { showToast } from '@/components/Toast';
+import { MatchIllustration } from '@/components/twin/MatchIllustration';
 import { useTimeFormatter } from '@/hooks/twin/useTimeFormatter';
 import { useTwinMutation } from '@/hooks/twin/useTwinMutations';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -16,8 +17,6 @@ import type { CurrentMatch, Quota } from '@/services/api/twinTypes';
 import { describePendingMatch } from '@/text/twin/pendingMatch';
 import { describeQuota } from '@/text/twin/time';
 import { spacing } from '@/theme';
-
-import { MatchIllustration } from '../MatchIllustration';
 
 const NAME_TEXT_PROPS = {
   variant: 'small',

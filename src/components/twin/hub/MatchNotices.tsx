@@ -3,10 +3,9 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import type { ReactElement } from 'react';
 
+import { NoticeLink } from '@/components/twin/NoticeLink';
 import type { CurrentMatch, OpenRoom } from '@/services/api/twinTypes';
 import { describeUnansweredCount } from '@/text/twin/messages';
-
-import { NoticeLink } from '../NoticeLink';
 
 const ROOM_TITLES: Record<OpenRoom['role'], string> = {
   buyer: 'Your Decision Room is open',

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import type { SafetyRequest } from '@/components/twin/safety/SafetyDialog';
 import type { CurrentMatch, JourneyBand, Quota } from '@/services/api/twinTypes';
 import { sizes, spacing } from '@/theme';
 
@@ -14,7 +15,6 @@ import { JourneyChangeNotice } from './JourneyChangeNotice';
 import { MatchCard } from './MatchCard';
 import { MatchNotices } from './MatchNotices';
 import { OptInSwitch } from './OptInSwitch';
-import type { SafetyRequest } from '../safety/SafetyDialog';
 
 const SAFETY_BUTTONS = [
   { action: 'leave', label: 'Leave', icon: LogOut, variant: 'secondary' },

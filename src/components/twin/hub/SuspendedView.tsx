@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
+import { MatchIllustration } from '@/components/twin/MatchIllustration';
 
 import { HubLinks } from './HubLinks';
 import { ToolLinks } from './ToolLinks';
-import { MatchIllustration } from '../MatchIllustration';
 
 export function SuspendedView(): ReactElement {
   return (

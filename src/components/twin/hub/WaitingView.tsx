@@ -6,6 +6,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { showErrorToast } from '@/components/ErrorNotice';
 import { InfoCallout } from '@/components/InfoCallout';
 import { Section } from '@/components/Section';
+import { JourneySummary } from '@/components/twin/JourneySummary';
+import { MatchIllustration } from '@/components/twin/MatchIllustration';
 import { useTwinMutation } from '@/hooks/twin/useTwinMutations';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { JourneyBand } from '@/services/api/twinTypes';
@@ -13,8 +15,6 @@ import type { JourneyBand } from '@/services/api/twinTypes';
 import { HubLinks } from './HubLinks';
 import { JourneyChangeNotice } from './JourneyChangeNotice';
 import { OptInSwitch } from './OptInSwitch';
-import { JourneySummary } from '../JourneySummary';
-import { MatchIllustration } from '../MatchIllustration';
 
 const TITLE = 'No eligible member yet';
 

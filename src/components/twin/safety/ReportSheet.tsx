@@ -6,13 +6,12 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { CheckboxRow } from '@/components/CheckboxRow';
 import { ErrorBanner } from '@/components/ErrorNotice';
+import { OptionGroup } from '@/components/OptionGroup';
 import { OptionRow } from '@/components/OptionRow';
 import { showToast } from '@/components/Toast';
 import { useTwinMutation } from '@/hooks/twin/useTwinMutations';
 import type { ReportReason } from '@/services/api/twinTypes';
 import type { SelectOption } from '@/types/selectOption';
-
-import { OptionGroup } from '../OptionGroup';
 
 const REASON_OPTIONS: SelectOption<ReportReason>[] = [
   { value: 'unwanted_contact', label: 'Unwanted contact' },

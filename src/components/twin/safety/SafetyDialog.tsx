@@ -3,9 +3,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
 import type { ReactElement } from 'react';
 
+import { TwinChangeDialog } from '@/components/twin/TwinChangeDialog';
 import type { ApiClient } from '@/services/api/apiClient';
 
-import { TwinChangeDialog } from '../TwinChangeDialog';
 import { ReportSheet } from './ReportSheet';
 
 const CONFIRMATIONS = {

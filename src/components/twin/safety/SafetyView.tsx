@@ -11,11 +11,11 @@ import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { QueryStatusView } from '@/components/twin/QueryStatusView';
 import { useRecentMatches } from '@/hooks/twin/useTwinQueries';
 
 import { EndedMatchCard } from './EndedMatchCard';
 import type { SafetyRequest } from './SafetyDialog';
-import { QueryStatusView } from '../QueryStatusView';
 
 interface SafetyViewProps {
   onRequest: (request: SafetyRequest) => void;

@@ -1,7 +1,7 @@
 import type { RealtimeClient, RealtimeListeners } from '@/services/realtime/realtimeClient';
 
 /** A RealtimeClient whose events a test emits. By default, no message goes over its socket. */
-export function createFakeEmitter() {
+export function createFakeRealtimeClient() {
   const connections = new Set<RealtimeListeners>();
 
   return {

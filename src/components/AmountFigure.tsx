@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FittedText } from '@/components/FittedText';
+import { splitRangeText } from '@/utils/formatter';
 
 /** A longer range would shrink below the size of a heading on one line. */
 const MAX_SINGLE_LINE_LENGTH = 22;
-const SPACE_BEFORE_UPPER_BOUND = / (?=to )/;
 
 /** A card's main formatted amount. A long range takes one line for each end. */
 export function AmountFigure({ children }: { children: string }): ReactElement {
@@ -14,7 +14,7 @@ export function AmountFigure({ children }: { children: string }): ReactElement {
 
   return (
     <View accessible aria-label={children}>
-      {children.split(SPACE_BEFORE_UPPER_BOUND).map((line, index) => (
+      {splitRangeText(children).map((line, index) => (
         <FittedText key={index} variant="heading">
           {line}
         </FittedText>

@@ -17,13 +17,13 @@ export const ComparisonContext = createContext<ComparisonLayout>({
   isTodayLocked: false,
 });
 
-interface ComparisonRowProps {
+interface JobRowProps {
   heading?: ReactNode;
   /** The cells, which share the remaining width equally. */
   children: ReactNode;
 }
 
-export function ComparisonRow({ heading, children }: ComparisonRowProps): ReactElement {
+export function JobRow({ heading, children }: JobRowProps): ReactElement {
   const { isStacked } = use(ComparisonContext);
 
   return (

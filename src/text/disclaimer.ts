@@ -1,0 +1,1 @@
+export const ESTIMATE_DISCLAIMER = 'An illustrative estimate, not advice.';
