@@ -94,6 +94,27 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "retained_matches",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("twin_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["accounts.user_id"],
+            name=op.f("fk_retained_matches_owner_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_retained_matches")),
+    )
+    op.create_index(op.f("ix_retained_matches_owner_hash"), "retained_matches", ["owner_hash"])
+    op.create_index(
+        op.f("ix_retained_matches_owner_id_ended_at"), "retained_matches", ["owner_id", "ended_at"]
+    )
+    op.create_index(op.f("ix_retained_matches_twin_hash"), "retained_matches", ["twin_hash"])
+    op.create_table(
         "rooms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("match_id", sa.Uuid(), nullable=False),
@@ -152,6 +173,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("twin_messages")
     op.drop_table("rooms")
+    op.drop_table("retained_matches")
     op.drop_table("reports")
     op.drop_table("quota_usages")
     op.drop_table("match_members")

@@ -6,17 +6,13 @@ from sqlalchemy import select
 
 from tests.support.database import backdate_rows, count_rows
 from tests.support.members import get_error, sign_in
-from tests.support.twins import end_match, get_match, opt_in
+from tests.support.twins import end_match, get_match, list_matches, opt_in
 from wagedial.matches.models import Match
 from wagedial.safety.models import Report
 
 
 async def report_twin(pair, reason="spam"):
     return await pair.first.post("/report", {"matchId": pair.match_id, "reason": reason})
-
-
-async def list_matches(member):
-    return (await member.get("/twin/matches")).json()["matches"]
 
 
 async def expire_rematch_delay(db_session):

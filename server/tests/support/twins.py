@@ -45,6 +45,10 @@ async def get_match(member):
     return (await get_hub(member))["match"]
 
 
+async def list_matches(member):
+    return (await member.get("/twin/matches")).raise_for_status().json()["matches"]
+
+
 async def get_thread(member, match_id, **params):
     response = await member.get("/twin/messages", matchId=match_id, **params)
     return response.raise_for_status().json()

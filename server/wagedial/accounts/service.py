@@ -25,7 +25,7 @@ async def delete_account(
     session_ids = await db_session.scalars(
         select(AuthSession.id).where(AuthSession.user_id == user_id)
     )
-    await delete_matches(db_session, user_id)
+    await delete_matches(db_session, account)
     await db_session.delete(account)
     await db_session.commit()
     await disconnect_sessions(socket_server, session_ids)

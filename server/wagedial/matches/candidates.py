@@ -21,7 +21,7 @@ from sqlalchemy.orm import aliased
 from wagedial.accounts.journey_band import CareerStage
 from wagedial.accounts.models import Account
 from wagedial.clock import get_current_time
-from wagedial.matches.models import Match, MatchMember
+from wagedial.matches.models import Match, MatchMember, RetainedMatch
 from wagedial.safety.models import Block
 
 MAX_INCOME_BAND_DISTANCE = 2
@@ -61,6 +61,15 @@ def _select_allowed_accounts() -> Select[Account]:
         .where(MatchMember.user_id == bindparam("user_id"))
         .where(Match.ended_at > bindparam("rematch_cutoff"))
     )
+    is_delayed = RetainedMatch.ended_at > bindparam("rematch_cutoff")
+    retained_twin_hashes = union_all(
+        select(RetainedMatch.twin_hash).where(
+            RetainedMatch.owner_hash == bindparam("identity_hash"), is_delayed
+        ),
+        select(RetainedMatch.owner_hash).where(
+            RetainedMatch.twin_hash == bindparam("identity_hash"), is_delayed
+        ),
+    )
     blocked_hashes = union_all(
         select(Block.target_hash).where(Block.blocker_hash == bindparam("identity_hash")),
         select(Block.blocker_hash).where(Block.target_hash == bindparam("identity_hash")),
@@ -69,6 +78,7 @@ def _select_allowed_accounts() -> Select[Account]:
         Account.waiting_since.is_not(None),
         Account.user_id != bindparam("user_id"),
         Account.user_id.not_in(recent_twin_ids),
+        Account.identity_hash.not_in(retained_twin_hashes),
         Account.identity_hash.not_in(blocked_hashes),
     )
 

@@ -70,3 +70,23 @@ class Match(Base):
 
     def get_twin(self, user_id: UUID) -> MatchMember:
         return next(member for member in self.members if member.user_id != user_id)
+
+
+class RetainedMatch(Base):
+    """What remains of a match after one member's account deletion, for the other member.
+
+    It lets that owner block and report the deleted twin, and it continues the rematch delay.
+    """
+
+    __tablename__ = "retained_matches"
+    __table_args__ = (Index(None, "owner_id", "ended_at"),)
+
+    match_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # Null once the owner is deleted or no longer lists the match; only the delay then applies.
+    owner_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("accounts.user_id", ondelete="SET NULL")
+    )
+    owner_hash: Mapped[bytes] = mapped_column(index=True)
+    twin_hash: Mapped[bytes] = mapped_column(index=True)
+    created_at: Mapped[datetime]
+    ended_at: Mapped[datetime]

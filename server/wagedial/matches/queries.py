@@ -15,13 +15,15 @@ LOCK_CURRENT_MATCH = (
 )
 
 
-def select_matches(user_id: UUID) -> Select[Match]:
-    return select(Match).join(MatchMember).where(MatchMember.user_id == user_id)
+def select_match_ids(user_id: UUID) -> Select[UUID]:
+    return select(MatchMember.match_id).where(MatchMember.user_id == user_id)
 
 
 async def require_match(db_session: AsyncSession, user_id: UUID, match_id: UUID) -> Match:
     """Return match_id in any state. Another account's match is indistinguishable from none."""
-    matches = await db_session.scalars(select_matches(user_id).where(Match.id == match_id))
+    matches = await db_session.scalars(
+        select(Match).join(MatchMember).where(MatchMember.user_id == user_id, Match.id == match_id)
+    )
     match = matches.unique().one_or_none()
     if match is None:
         raise MatchNotFoundError

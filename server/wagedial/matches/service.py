@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from wagedial.accounts.journey_band import JourneyBand
 from wagedial.accounts.models import Account
@@ -10,8 +10,10 @@ from wagedial.matches import lifecycle
 from wagedial.matches.candidates import dequeue_inactive_accounts, find_best_candidate
 from wagedial.matches.errors import SuspendedError
 from wagedial.matches.lock import acquire_matching_lock
-from wagedial.matches.models import Match, MatchMember, MatchState
-from wagedial.matches.queries import lock_latest_match, require_match
+from wagedial.matches.models import Match, MatchState
+from wagedial.matches.queries import lock_latest_match, select_match_ids
+from wagedial.matches.recent import require_recent_match
+from wagedial.matches.retention import prune_retained_matches, retain_matches
 from wagedial.realtime.publishing import PublishingSession
 from wagedial.safety.queries import is_suspended
 
@@ -51,8 +53,8 @@ async def run_matching(db_session: PublishingSession, user_id: UUID) -> Account:
 async def leave_match(db_session: PublishingSession, user_id: UUID, match_id: UUID) -> None:
     """End match_id. If it has already ended, nothing changes, not even a newer match."""
     await acquire_matching_lock(db_session)
-    match = await require_match(db_session, user_id, match_id)
-    if match.ended_at is None:
+    recent_match = await require_recent_match(db_session, user_id, match_id)
+    if recent_match.match.ended_at is None:
         await lifecycle.end_current_match(db_session, user_id)
     await db_session.commit()
 
@@ -66,11 +68,11 @@ async def withdraw_account(db_session: PublishingSession, account: Account) -> N
     account.last_match_ended_at = None
 
 
-async def delete_matches(db_session: PublishingSession, user_id: UUID) -> None:
-    """Delete every match of user_id with its messages and rooms. Needs the matching lock."""
-    await lifecycle.end_current_match(db_session, user_id)
-    match_ids = select(MatchMember.match_id).where(MatchMember.user_id == user_id)
-    await db_session.execute(delete(Match).where(Match.id.in_(match_ids)))
+async def delete_matches(db_session: PublishingSession, account: Account) -> None:
+    """Delete every match of account with its messages and rooms. Needs the matching lock."""
+    await lifecycle.end_current_match(db_session, account.user_id)
+    await retain_matches(db_session, account)
+    await db_session.execute(delete(Match).where(Match.id.in_(select_match_ids(account.user_id))))
 
 
 async def _match_or_enqueue(db_session: PublishingSession, account: Account) -> None:
@@ -85,5 +87,6 @@ async def _match_or_enqueue(db_session: PublishingSession, account: Account) -> 
     candidate = await find_best_candidate(db_session, account)
     if candidate is not None:
         await lifecycle.create_match(db_session, (account, candidate))
+        await prune_retained_matches(db_session, [account.user_id, candidate.user_id])
     elif account.waiting_since is None:
         account.waiting_since = get_current_time()

@@ -6,6 +6,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
+import Shield from 'lucide-react-native/icons/shield';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
@@ -83,6 +84,12 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
         title: 'What stays, for safety',
         message:
           'Blocks, reports and a suspension stay under the one-way code, so deleting an account and joining again does not lift them.',
+      },
+      {
+        icon: Shield,
+        title: 'Past twins can still block or report',
+        message:
+          'The dates of a match stay under that code while it is one of your twin’s last 20, and for at least 30 days after it ended. They are not told that you deleted your account.',
       },
     ],
   },
