@@ -7,7 +7,9 @@ const mockCreateWebSocket = jest.fn(() => new FakeWebSocket());
 
 // Only the WebSocket is replaced: the Socket.IO client above it is the real one.
 jest.mock('socket.io-client', () => {
-  const { io, WebSocket } = jest.requireActual('socket.io-client');
+  const { io } = jest.requireActual('socket.io-client');
+  // The CommonJS build of socket.io-client does not re-export its transports.
+  const { WebSocket } = jest.requireActual('engine.io-client');
   class FakeTransport extends WebSocket {
     createSocket() {
       return mockCreateWebSocket();
