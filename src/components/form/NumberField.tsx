@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useEffect } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { FieldProps } from '@/components/Field';
@@ -91,10 +91,6 @@ export function NumberField({
   // A message can quote the amount.
   const error = isMasked && field.error !== undefined ? 'Check this amount.' : field.error;
   useEffect(() => onErrorChange?.(error), [error, onErrorChange]);
-
-  useEffect(() => {
-    if (isHidden) Keyboard.dismiss();
-  }, [isHidden]);
 
   function editText(text: string): void {
     field.changeText(text);
