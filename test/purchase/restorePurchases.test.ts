@@ -1,7 +1,7 @@
 import { decisionStore } from '@/store/decisionStore';
 import { findKit, kitStore, saveKit } from '@/store/kitStore';
 
-import { buildKit } from '../support/factories';
+import { buildKit, TIMESTAMP } from '../support/factories';
 import {
   buildRecordedPurchase,
   createBuyerServices,
@@ -53,6 +53,21 @@ test('an existing kit keeps its plan and notes', async () => {
 
   expect(findKit(DECISION.id)).toMatchObject(userText);
 });
+
+test.each([
+  { state: 'erased', decisions: [], expected: null },
+  { state: 'stored', decisions: [DECISION], expected: TIMESTAMP },
+])(
+  'a kit whose decision is $state has figuresBoundAt $expected',
+  async ({ decisions, expected }) => {
+    const manager = await startPurchaseManager(createOwnerServices(), decisions);
+    await saveKit(buildKit(DECISION.id, { figuresBoundAt: TIMESTAMP }));
+
+    await manager.restorePurchases();
+
+    expect(findKit(DECISION.id)?.figuresBoundAt).toBe(expected);
+  },
+);
 
 test('a used room stays used on a new phone', async () => {
   const purchases = [{ ...buildRecordedPurchase(), roomUsed: true }];

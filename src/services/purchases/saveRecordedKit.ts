@@ -30,15 +30,14 @@ function createRestoredDecision(decisionId: string): RaiseDecision {
 export async function saveRecordedKit(purchase: RecordedPurchase): Promise<void> {
   const { kitId, decisionId, purchaseId, roomUsed } = purchase;
   const decision = findDecision(decisionId) ?? createRestoredDecision(decisionId);
-  const localFields = findKit(decisionId) ?? {
-    figuresBoundAt: decision.terms === null ? null : new Date().toISOString(),
-    plan: null,
-    notes: {},
-  };
+  const localFields = findKit(decisionId) ?? { figuresBoundAt: null, plan: null, notes: {} };
+  // A kit can outlive an erased decision, whose figures must then be editable again.
+  const figuresBoundAt =
+    decision.terms === null ? null : (localFields.figuresBoundAt ?? new Date().toISOString());
 
   const writeResults = await Promise.all([
     saveDecision(decision),
-    saveKit({ ...localFields, id: kitId, decisionId, purchaseId, roomUsed }),
+    saveKit({ ...localFields, id: kitId, decisionId, purchaseId, roomUsed, figuresBoundAt }),
   ]);
   if (writeResults.includes(false)) throw new Error(`Could not write kitId=${kitId} to storage`);
 }
