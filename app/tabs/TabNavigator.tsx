@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppHeader } from '@/components/AppHeader';
 import { screenStyles } from '@/components/Screen';
 import { TabBarItem } from '@/components/TabBarItem';
+import { useRecordOpenRoom } from '@/hooks/twin/useRecordOpenRoom';
 import { useTwinBadgeCount } from '@/hooks/twin/useTwinBadgeCount';
 import { useTwinConnection } from '@/hooks/twin/useTwinConnection';
 import { colors } from '@/theme';
@@ -60,6 +61,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 export function TabNavigator(): ReactElement {
   // The tabs stay mounted below every other screen, so the connection serves those too.
   useTwinConnection();
+  useRecordOpenRoom();
 
   return (
     <View style={screenStyles.screen}>

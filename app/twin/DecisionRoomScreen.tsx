@@ -51,7 +51,7 @@ export function DecisionRoomScreen({ route }: ScreenProps<'DecisionRoom'>): Reac
         <TwinChangeDialog
           icon={DoorClosed}
           title="Close this room?"
-          message="It closes for both of you, and cannot be reopened or read later. Your match and thread continue."
+          message="It closes for both of you and cannot be reopened. Whoever opened it can still read it from their kit while your match lasts. Your thread continues."
           confirmLabel="Close for good"
           sendChange={(apiClient) => apiClient.closeRoom(roomId)}
           onHidden={() => setIsCloseRequested(false)}

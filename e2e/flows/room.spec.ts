@@ -4,7 +4,7 @@ import { getButton, getText } from '../support/app';
 import { openBuyerHub, requestRoom, ROOM_PROFILE } from '../support/room';
 import { activateMatch, openHub, sendReply, test } from '../support/twin';
 
-test('a kit opens one room with the twin, and never a second', async ({
+test('a kit opens one room, which stays readable, and never a second', async ({
   page,
   twinPage,
   member,
@@ -24,12 +24,14 @@ test('a kit opens one room with the twin, and never a second', async ({
   await sendReply(twinPage, 'Yes, quite recently.');
   await expect(getText(page, 'Yes, quite recently.')).toBeVisible();
 
-  await getButton(page, 'Close room').click();
-  await getButton(page, 'Close for good').click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Go to room')).toBeVisible();
+  await getButton(twinPage, 'Close room').click();
+  await getButton(twinPage, 'Close for good').click();
   await expect(getText(twinPage, 'This room is closed.')).toBeVisible();
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Open room').click();
-  await expect(getText(page, 'This kit has used its room')).toBeVisible();
+  await getButton(page, 'Read room').click();
+  await expect(getText(page, 'This room is closed.')).toBeVisible();
+  await expect(getText(page, 'Yes, quite recently.')).toBeVisible();
   await expect(member.apiClient.openRoom(kit.id)).rejects.toThrow('room_already_used');
 });

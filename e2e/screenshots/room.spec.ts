@@ -1,9 +1,10 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
 import { getButton, getText } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { recordKit } from '../support/purchases';
 import { openBuyerHub, requestRoom, ROOM_PROFILE } from '../support/room';
 import { type ApiMember, openHub, selectOption, test } from '../support/twin';
@@ -32,6 +33,28 @@ test('the buyer', async ({ page, member, twin }) => {
 
   await getButton(page, 'Choose a prompt').click();
   await captureScreen(page, 'room-prompt');
+});
+
+test('the buyer of a closed room', async ({ page, member, twin }) => {
+  await createActiveMatch([member, twin]);
+  await openBuyerHub(page, member);
+  await requestRoom(page);
+  await getButton(page, 'Open the room').click();
+  await getButton(page, 'Close room').click();
+  await captureWithText(page, 'Close this room?', 'room-close-confirmation');
+
+  await getButton(page, 'Close for good').click();
+  await expect(getButton(page, 'Close for good')).toBeHidden();
+  await captureWithText(page, 'Nothing to read', 'room-closed-empty');
+
+  await getButton(page, 'Back').click();
+  await captureWithText(page, 'Read room', 'room-closed-in-kit');
+
+  const { match } = await twin.apiClient.getHub();
+  assert(match);
+  await twin.apiClient.leaveMatch(match.id);
+  await getButton(page, 'Read room').click();
+  await captureWithText(page, 'This match has ended', 'room-gone');
 });
 
 test('the guest', async ({ page, member, twin }) => {

@@ -21,6 +21,7 @@ const kitSchema = v.object({
   plan: v.nullable(v.string()),
   notes: v.record(v.string(), v.string()),
   roomUsed: v.boolean(),
+  roomId: v.nullable(v.string()),
 });
 
 export const kitStore = createPersistedStore<KitState>({
@@ -66,7 +67,7 @@ export function saveKit(kit: Kit): Promise<boolean> {
 
 export function updateKit(
   kitId: string,
-  changes: Partial<Pick<Kit, 'figuresBoundAt' | 'plan' | 'notes' | 'roomUsed'>>,
+  changes: Partial<Pick<Kit, 'figuresBoundAt' | 'plan' | 'notes' | 'roomUsed' | 'roomId'>>,
 ): Promise<boolean> {
   const { kits } = kitStore.getState();
   return kitStore.saveState({

@@ -11,4 +11,6 @@ export interface Kit {
   /** The user's notes by evidence question ID. */
   notes: Record<string, string>;
   roomUsed: boolean;
+  /** Null until this phone has seen the kit's room open. The hub never lists a closed room. */
+  roomId: string | null;
 }

@@ -76,6 +76,7 @@ export function buildKit(decisionId: string, overrides: Partial<Kit> = {}): Kit 
     plan: null,
     notes: {},
     roomUsed: false,
+    roomId: null,
     ...overrides,
   };
 }

@@ -13,6 +13,8 @@ import {
   buildHub,
   buildOptedOutHub,
   buildPendingHub,
+  buildRoom,
+  MATCH_ID,
   ROOM_ID,
 } from '../support/twinFactories';
 
@@ -116,3 +118,58 @@ test.each([
     expect(kitStore.getState().kits).toMatchObject([{ roomUsed }]);
   },
 );
+
+test('stores the ID of the room that it opens', async () => {
+  await renderKitDetail(buildActiveHub());
+
+  await pressControl('Open room');
+  await pressControl('Open the room');
+
+  expect(kitStore.getState().kits).toMatchObject([{ roomId: ROOM_ID }]);
+});
+
+describe('a room that the guest has closed', () => {
+  async function renderClosedRoomKit() {
+    const context = await renderKitDetail(buildHubWithRoom(kit.id));
+    context.apiClient.getHub.mockResolvedValue(buildActiveHub());
+    context.apiClient.getRoom.mockResolvedValue(buildRoom({ state: 'closed' }));
+    await context.emitEvent('room:state', { roomId: ROOM_ID, matchId: MATCH_ID, state: 'closed' });
+    return context;
+  }
+
+  test('can be read from its kit', async () => {
+    const { apiClient } = await renderClosedRoomKit();
+
+    await pressControl('Read room');
+
+    expect(apiClient.getRoom).toHaveBeenCalledWith(ROOM_ID);
+    expect(screen.getByText(/^This room is closed/)).toBeOnTheScreen();
+  });
+
+  test('has an empty state without messages', async () => {
+    await renderClosedRoomKit();
+
+    await pressControl('Read room');
+
+    expect(screen.getByText('This room closed before a prompt was sent.')).toBeOnTheScreen();
+  });
+
+  test('is gone once its match has ended', async () => {
+    const { apiClient } = await renderClosedRoomKit();
+    apiClient.getRoom.mockRejectedValue(new ApiError('room_not_found'));
+
+    await pressControl('Read room');
+
+    expect(screen.getByRole('heading', { name: 'This match has ended' })).toBeOnTheScreen();
+  });
+
+  test('asks a signed-out user to sign in', async () => {
+    const kits = [{ ...kit, roomUsed: true, roomId: ROOM_ID }];
+    await renderApp({ profile: buildProfile(), decisions: [decision], kits });
+    await openKitDetail();
+
+    await pressControl('Read room');
+
+    expect(screen.getByRole('heading', { name: 'Sign in to read this room' })).toBeOnTheScreen();
+  });
+});

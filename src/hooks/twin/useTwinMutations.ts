@@ -36,7 +36,7 @@ export function useOpenRoom(kitId: string): UseMutationResult<Room, Error, void>
   return useTwinMutation(async (apiClient) => {
     try {
       const room = await apiClient.openRoom(kitId);
-      await updateKit(kitId, { roomUsed: true });
+      await updateKit(kitId, { roomUsed: true, roomId: room.id });
       return room;
     } catch (error) {
       if (hasErrorCode(error, 'room_already_used')) await updateKit(kitId, { roomUsed: true });

@@ -30,7 +30,12 @@ function createRestoredDecision(decisionId: string): RaiseDecision {
 export async function saveRecordedKit(purchase: RecordedPurchase): Promise<void> {
   const { kitId, decisionId, purchaseId, roomUsed } = purchase;
   const decision = findDecision(decisionId) ?? createRestoredDecision(decisionId);
-  const localFields = findKit(decisionId) ?? { figuresBoundAt: null, plan: null, notes: {} };
+  const localFields = findKit(decisionId) ?? {
+    figuresBoundAt: null,
+    plan: null,
+    notes: {},
+    roomId: null,
+  };
   // A kit can outlive an erased decision, whose figures must then be editable again.
   const figuresBoundAt =
     decision.terms === null ? null : (localFields.figuresBoundAt ?? new Date().toISOString());

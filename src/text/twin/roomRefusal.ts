@@ -19,6 +19,12 @@ export function findRoomRefusal(
   isSignedIn: boolean,
   hub: Hub | undefined,
 ): RoomRefusal | null {
+  if (kit.roomId !== null && !isSignedIn) {
+    return {
+      title: 'Sign in to read this room',
+      message: 'Use the sign-in that opened it. A room can be read for as long as its match lasts.',
+    };
+  }
   if (kit.roomUsed) {
     return {
       title: 'This kit has used its room',

@@ -18,7 +18,7 @@ export function MatchEndedView(): ReactElement {
       <EmptyState
         illustration={<MatchIllustration scene="idle" />}
         title={TITLE}
-        message="Its thread and room are closed for both of you. You can still block or report from Safety."
+        message="Neither of you can read its thread or rooms any more. You can still block or report from Safety."
       >
         <Button
           label="Back to Member Twin"

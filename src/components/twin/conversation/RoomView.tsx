@@ -33,6 +33,11 @@ const INTRODUCTIONS: Record<Room['role'], { title: string; message: string }> = 
   },
 };
 
+const CLOSED_WITHOUT_MESSAGES = {
+  title: 'Nothing to read',
+  message: 'This room closed before a prompt was sent.',
+};
+
 function PrivacyNotice(): ReactElement {
   const isHeightCompact = useIsHeightCompact();
   return (
@@ -111,11 +116,11 @@ export function RoomView({ room, catalogue, onCloseRoom }: RoomViewProps): React
         catalogue={catalogue}
         onReply={isOpen && !replyTarget ? openReplyPicker : undefined}
         header={
-          isOpen && room.messages.length === 0 && !isChoosingPrompt ? (
+          room.messages.length === 0 && !(isOpen && isChoosingPrompt) ? (
             <EmptyState
               tone="model"
               illustration={<MatchIllustration scene="matched" size="compact" />}
-              {...INTRODUCTIONS[room.role]}
+              {...(isOpen ? INTRODUCTIONS[room.role] : CLOSED_WITHOUT_MESSAGES)}
             />
           ) : undefined
         }
