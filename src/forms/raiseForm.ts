@@ -45,9 +45,7 @@ export function formatRaiseValues(terms: RaiseTerms, context: MoneyContext): Rai
 }
 
 function prefillRaiseValues(profile: Profile, context: MoneyContext): RaiseValues {
-  // A restored kit keeps its currency, which the profile may have left since.
-  const income = profile.currency === context.currency ? profile.income : null;
-  const job = income ? formatJobValues(income, context) : DEFAULT_JOB_VALUES;
+  const job = profile.income ? formatJobValues(profile.income, context) : DEFAULT_JOB_VALUES;
   const inflation = getDefaultInflation(getPlace(profile.homePlaceId).country);
   return {
     currentJob: job,

@@ -17,5 +17,9 @@ export function useRaiseDecision(decisionId: string | undefined): RaiseDecision 
   const requestedDecision = useDecision(decisionId);
   const storedNewDecision = useDecision(newDecision.id);
   const decision = requestedDecision ?? storedNewDecision;
-  return decision === undefined || decision.type === 'offer' ? newDecision : decision;
+  if (decision === undefined || decision.type === 'offer') return newDecision;
+
+  // The decision of a restored kit follows the profile until it holds an amount.
+  const hasFigures = decision.terms !== null || decision.draftValues !== undefined;
+  return hasFigures ? decision : { ...decision, currency };
 }

@@ -70,3 +70,15 @@ test('saving a restored kit’s figures binds them and returns to the kit', asyn
   expect(screen.getByText('Your threshold')).toBeVisible();
   expect(kitStore.getState().kits).toMatchObject([{ figuresBoundAt: expect.any(String) }]);
 });
+
+test('a restored kit without figures takes the current currency of the profile', async () => {
+  const decision = buildRaiseDecision({ currency: 'EUR', terms: null });
+  await openKit(decision, null);
+  await pressControl('Enter the figures');
+  await fillField('Income with raise', '66000');
+
+  await pressControl('Save and open kit');
+  await pressControl('Save');
+
+  expect(decisionStore.getState().decisions).toMatchObject([{ id: decision.id, currency: 'USD' }]);
+});
