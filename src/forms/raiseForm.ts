@@ -9,6 +9,7 @@ import type { NumberLocale } from '@/types/numberLocale';
 import type { Profile } from '@/types/profile';
 import { roundNumber } from '@/utils/rounding';
 
+import { readRaiseDraft } from './draftValues';
 import { formatAmountInput, formatPercentInput, type MoneyContext } from './fieldText';
 import { createJobSchema, createPaySchema, DEFAULT_JOB_VALUES, formatJobValues } from './jobForm';
 import { INFLATION_RULE, TAX_RATE_RULE } from './limits';
@@ -58,11 +59,13 @@ function prefillRaiseValues(profile: Profile, context: MoneyContext): RaiseValue
 
 /** Returns the decision's draft, else its saved terms, else values prefilled from `profile`. */
 export function getInitialRaiseValues(
-  { draftValues, terms, currency }: RaiseDecision,
+  decision: RaiseDecision,
   profile: Profile,
   locale: NumberLocale,
 ): RaiseValues {
+  const draftValues = readRaiseDraft(decision, locale);
   if (draftValues) return draftValues;
+  const { terms, currency } = decision;
   const context = { locale, currency };
   return terms ? formatRaiseValues(terms, context) : prefillRaiseValues(profile, context);
 }

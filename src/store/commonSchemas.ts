@@ -34,6 +34,7 @@ export const decisionBaseSchema = v.object({
   id: v.string(),
   name: v.string(),
   currency: currencySchema,
+  draftDecimalSeparator: v.optional(v.string()),
   isArchived: v.boolean(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -1,6 +1,6 @@
 import type { Decision, DecisionBase, DecisionStatus } from '@/types/decision';
 
-import { createDecisionBase, decisionStore, saveDecision } from './decisionStore';
+import { createDecisionBase, decisionStore, omitDraft, saveDecision } from './decisionStore';
 import { findKit, isPurchasePending, useIsPurchasePending, useKit } from './kitStore';
 
 /** Returns the status that `decision` has while it is not archived. */
@@ -36,7 +36,7 @@ export function setDecisionArchived(decisionId: string, isArchived: boolean): Pr
 /** The copy has a new ID, so a kit stays with the original, as do unsaved edits. */
 export function duplicateDecision(decision: Decision, name: string): Promise<boolean> {
   const copy = { ...decision, ...createDecisionBase(name, decision.currency) };
-  return saveDecision(copy.terms === null ? copy : { ...copy, draftValues: undefined });
+  return saveDecision(copy.terms === null ? copy : omitDraft(copy));
 }
 
 /** Resolves to false, and keeps the decision, when it has a kit or a pending purchase. */

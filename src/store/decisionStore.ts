@@ -47,21 +47,26 @@ export function saveDecision(decision: Decision): Promise<boolean> {
   });
 }
 
+export function omitDraft<Edited extends Decision>(decision: Edited): Edited {
+  return { ...decision, draftValues: undefined, draftDecimalSeparator: undefined };
+}
+
 /** Saves `decision` with `terms`, which replace any draft. */
 export function saveDecisionTerms<Edited extends Decision>(
   decision: Edited,
   terms: DecisionTerms<Edited>,
 ): Promise<boolean> {
   const updatedAt = new Date().toISOString();
-  const savedDecision: Edited = { ...decision, terms, draftValues: undefined, updatedAt };
+  const savedDecision: Edited = { ...omitDraft(decision), terms, updatedAt };
   return saveDecision(savedDecision);
 }
 
 /** Saves `decision` with `draftValues`, and leaves its terms unchanged. */
 export function saveDecisionDraft<Edited extends Decision>(
   decision: Edited,
-  draftValues: DecisionValues<Edited> | undefined,
+  draftValues: DecisionValues<Edited>,
+  draftDecimalSeparator: string,
 ): Promise<boolean> {
-  const savedDecision: Edited = { ...decision, draftValues };
+  const savedDecision: Edited = { ...decision, draftValues, draftDecimalSeparator };
   return saveDecision(savedDecision);
 }

@@ -12,6 +12,8 @@ export interface DecisionBase {
   currency: string;
   /** The text of an unfinished form, or of edits that have not been saved to `terms`. */
   draftValues?: object;
+  /** The device's decimal separator when `draftValues` was stored. */
+  draftDecimalSeparator?: string;
   isArchived: boolean;
   createdAt: string;
   updatedAt: string;

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { decisionStore } from '@/store/decisionStore';
 
 import { openRaiseTest } from './openRaiseTest';
+import { setDeviceLocale } from '../support/deviceLocale';
 import { buildProfile, buildRaiseDecision } from '../support/factories';
 import {
   fillField,
@@ -95,6 +96,20 @@ describe('a new test', () => {
     expectSavedNewPay(55_000);
     expect(getDecisions()[0]?.draftValues).toBeUndefined();
   });
+});
+
+test('a draft of 12,000 dinars keeps its amount after a change to a decimal comma', async () => {
+  await openRaiseTest({ currency: 'JOD' });
+  await fillField('Income with raise', '12,000');
+  await pressControl('Back');
+
+  setDeviceLocale('fr-FR');
+  await restartFromBackground();
+  await openDecision('Pay review');
+  await pressControl('Save as decision');
+  await pressControl('Save');
+
+  expectSavedNewPay(12_000);
 });
 
 describe('a saved decision', () => {

@@ -8,7 +8,13 @@ import { Button } from '@/components/Button';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { showToast } from '@/components/Toast';
 import { type LiveForm, useParseResult } from '@/hooks/useLiveForm';
-import { saveDecisionDraft, saveDecisionTerms } from '@/store/decisionStore';
+import { useNumberLocale } from '@/hooks/useNumberLocale';
+import {
+  omitDraft,
+  saveDecision,
+  saveDecisionDraft,
+  saveDecisionTerms,
+} from '@/store/decisionStore';
 import type { Decision, DecisionTerms, DecisionValues } from '@/types/decision';
 import { isDeepEqual } from '@/utils/isDeepEqual';
 
@@ -30,6 +36,7 @@ export function DraftGuard<Edited extends Decision>({
   formatTerms,
 }: DraftGuardProps<Edited>): ReactElement {
   const navigation = useNavigation();
+  const { decimalSeparator } = useNumberLocale();
   const savedTerms: Edited['terms'] = decision.terms;
   const [initialValues] = useState(() => JSON.stringify(form.methods.getValues()));
   const [restoredValues] = useState(decision.draftValues);
@@ -41,15 +48,21 @@ export function DraftGuard<Edited extends Decision>({
   const hasRestoredEdits =
     hasUnsavedEdits && restoredValues !== undefined && restoredValues === decision.draftValues;
 
-  /** Returns true when the form differs from what was stored. */
+  /** Returns true when it stores a new or changed draft. */
   const storeDraft = useEffectEvent((): boolean => {
     const values = form.methods.getValues();
     const isUnfinished =
       savedTerms === null &&
       (decision.draftValues !== undefined || JSON.stringify(values) !== initialValues);
-    const draftValues = isUnfinished || hasUnsavedEdits ? structuredClone(values) : undefined;
-    if (isDeepEqual(draftValues, decision.draftValues)) return false;
-    void saveDecisionDraft(decision, draftValues);
+    if (!isUnfinished && !hasUnsavedEdits) {
+      if (decision.draftValues) void saveDecision(omitDraft(decision));
+      return false;
+    }
+    const isStored =
+      isDeepEqual(values, decision.draftValues) &&
+      decimalSeparator === decision.draftDecimalSeparator;
+    if (isStored) return false;
+    void saveDecisionDraft(decision, structuredClone(values), decimalSeparator);
     return true;
   });
 
@@ -78,7 +91,7 @@ export function DraftGuard<Edited extends Decision>({
 
   function discardEdits(): void {
     if (savedTerms) form.methods.reset(formatTerms(savedTerms));
-    void saveDecisionDraft(decision, undefined);
+    void saveDecision(omitDraft(decision));
   }
 
   return (

@@ -9,6 +9,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { HideAmountsButton } from '@/components/HideAmountsButton';
 import { StackHeader } from '@/components/StackHeader';
 import { getPlace } from '@/data/places';
+import { readOfferDraft } from '@/forms/draftValues';
 import { createOfferSchema, createOfferValues, formatOfferValues } from '@/forms/offerForm';
 import { useLiveForm } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
@@ -35,7 +36,8 @@ export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProp
   const [localDecision, setLocalDecision] = useState(initialDecision);
   const storedDecision = useDecision(localDecision.id);
   const isStored = storedDecision?.type === 'offer';
-  const { baseline, terms, draftValues } = isStored ? storedDecision : localDecision;
+  const sourceDecision = isStored ? storedDecision : localDecision;
+  const { baseline, terms } = sourceDecision;
   const { homePlaceId } = baseline;
 
   function formatTerms(offerTerms: OfferTerms | null): OfferValues {
@@ -48,7 +50,10 @@ export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProp
     (values: OfferValues) => createOfferSchema(values, homePlaceId, locale),
     [homePlaceId, locale],
   );
-  const form = useLiveForm(draftValues ?? formatTerms(terms), createSchema);
+  const form = useLiveForm(
+    readOfferDraft(sourceDecision, locale) ?? formatTerms(terms),
+    createSchema,
+  );
   const place = getPlace(useWatch({ control: form.methods.control, name: 'placeId' }));
   const decision = isStored ? storedDecision : { ...localDecision, name: `Offer in ${place.name}` };
 
