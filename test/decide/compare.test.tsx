@@ -10,7 +10,7 @@ import {
   buildRangeOffer,
 } from '../support/decisionFactories';
 import { buildIncome, buildPay, buildProfile, buildRaiseDecision } from '../support/factories';
-import { openTab, pressControl, renderApp } from '../support/renderApp';
+import { fillField, openTab, pressControl, renderApp } from '../support/renderApp';
 
 const raise = buildRaiseDecision();
 const homeOffer = buildHomeOffer();
@@ -92,6 +92,18 @@ test('a decision in another currency is converted, with the rate stated', async 
 
   expect(screen.getByText(`$${expectedIncome}`)).toBeOnTheScreen();
   expect(screen.getByText(/Converted at 1 EUR = /)).toBeOnTheScreen();
+});
+
+test('a second decision gets a column after the only picker was confirmed', async () => {
+  await openCompare([raise]);
+  await pressControl(/^First decision: /);
+  await pressControl('Choose');
+
+  await pressControl('Test a raise');
+  await fillField('Income with raise', '58000');
+  for (const label of ['Save as decision', 'Save', 'Back']) await pressControl(label);
+
+  expect(screen.getByRole('button', { name: /^Second decision: Pay review/ })).toBeOnTheScreen();
 });
 
 test('archived decisions are not compared by default', async () => {

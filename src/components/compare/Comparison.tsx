@@ -26,6 +26,14 @@ import { LifeHourChart } from './LifeHourChart';
 
 const COMPARED_DECISION_COUNT = 2;
 
+/** Returns the decisions of `selectedIds`, and fills any remaining column from the others. */
+function selectDecisions(decisions: CompleteDecision[], selectedIds: string[]): CompleteDecision[] {
+  return [
+    ...selectedIds.flatMap((selectedId) => decisions.filter(({ id }) => id === selectedId)),
+    ...decisions.filter(({ id }) => !selectedIds.includes(id)),
+  ].slice(0, COMPARED_DECISION_COUNT);
+}
+
 interface ComparisonProps {
   baseline: Baseline;
   /** At least one. The first two are compared until the user chooses others. */
@@ -34,10 +42,8 @@ interface ComparisonProps {
 
 export function Comparison({ baseline, decisions }: ComparisonProps): ReactElement {
   const formatter = useFormatter();
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const selectedDecisions =
-    selectedIds?.flatMap((selectedId) => decisions.filter(({ id }) => id === selectedId)) ??
-    decisions.slice(0, COMPARED_DECISION_COUNT);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selectedDecisions = selectDecisions(decisions, selectedIds);
   const today: ComparisonColumn = {
     name: 'Today',
     tone: 'neutral',
