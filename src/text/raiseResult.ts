@@ -11,11 +11,13 @@ const COMPARATIVES = { increase: 'more', decrease: 'less', unchanged: 'the same'
 
 /** Uses the buying-power wording when inflation changes the direction of Life-Hour. */
 export function describeRaiseVerdict(result: RaiseResult): string {
-  const payPhrase = PAY_PHRASES[getChangeDirection(result.headlineRaise)];
+  const payDirection = getChangeDirection(result.headlineRaise);
+  const payPhrase = PAY_PHRASES[payDirection];
   const realDirection = getChangeDirection(result.realLifeHourChange);
+  const conjunction = payDirection === realDirection ? 'and' : 'but';
   return getChangeDirection(result.lifeHourChange) === realDirection
     ? `${payPhrase}, ${COMPARATIVES[realDirection]} for each hour`
-    : `${payPhrase}, but each hour buys ${COMPARATIVES[realDirection]}`;
+    : `${payPhrase}, ${conjunction} each hour buys ${COMPARATIVES[realDirection]}`;
 }
 
 function describeTimeChange(annualHoursChange: number, formatter: Formatter): string {

@@ -24,6 +24,15 @@ test.each([
   expect(describeRaiseVerdict(calculateRaiseResult(createRaiseInput(terms)))).toBe(verdict);
 });
 
+test('the verdict has no "but" when pay and the real Life-Hour both fall', () => {
+  const newJob = buildJobTerms({ pay: buildPay(40_000), weeklyHours: 32, workdaysWeek: 4 });
+  const result = calculateRaiseResult(
+    createRaiseInput(buildRaiseTerms({ newJob, inflation: 0.03 })),
+  );
+
+  expect(describeRaiseVerdict(result)).toBe('Less pay, and each hour buys less');
+});
+
 test('hourly pay lists the change in the rate beside the annual change', () => {
   const currentJob = buildJobTerms({ pay: buildPay(20, { period: 'hour' }) });
   const newJob = buildJobTerms({ pay: buildPay(21, { period: 'hour' }), weeklyHours: 30 });
