@@ -81,3 +81,11 @@ test('the guest', async ({ page, member, twin }) => {
   await expect(getButton(page, 'Close for good')).toBeHidden();
   await captureScreen(page, 'room-closed');
 });
+
+test('clearing local data while opted in', async ({ page, member, twin }) => {
+  await createActiveMatch([member, twin]);
+  await openHub(page, member, { profile: ROOM_PROFILE });
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Clear local data').click();
+  await captureWithText(page, 'Member Twin stays on', 'settings-clear-opted-in');
+});

@@ -8,6 +8,8 @@ import { getAnnouncements } from '../support/accessibility';
 import { buildSession } from '../support/account';
 import { createTestServices } from '../support/createTestServices';
 import { advanceTimers, pressControl } from '../support/renderApp';
+import { renderTwinHub } from '../support/renderTwinHub';
+import { buildHub, buildOptedOutHub } from '../support/twinFactories';
 
 async function answerClearDialog(label: string) {
   await pressControl('Clear local data');
@@ -21,6 +23,34 @@ test('the confirmation says what a restore cannot bring back', async () => {
   await pressControl('Clear local data');
 
   expect(screen.getByText(/but not its figures, notes or plan/)).toBeOnTheScreen();
+});
+
+describe('the notice about Member Twin', () => {
+  async function openClearDialog(hub: Parameters<typeof renderTwinHub>[0]) {
+    await renderTwinHub(hub);
+    await pressControl('Settings');
+    await pressControl('Clear local data');
+  }
+
+  test('tells an opted-in member that it stays on, and how to stop it', async () => {
+    await openClearDialog(buildHub());
+
+    expect(
+      screen.getByText(/^Member Twin stays on.*switch it off on the Twin tab/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is conditional while the opt-in is unknown', async () => {
+    await openClearDialog(new Promise(jest.fn()));
+
+    expect(screen.getByText(/^If Member Twin is on, it stays on/)).toBeOnTheScreen();
+  });
+
+  test('is absent for a member who has opted out', async () => {
+    await openClearDialog(buildOptedOutHub());
+
+    expect(screen.queryByText(/you can still be matched/)).toBeNull();
+  });
 });
 
 test('cancelling keeps everything', async () => {

@@ -5,6 +5,8 @@ import { type ReactElement, useRef } from 'react';
 import { AppText } from '@/components/AppText';
 import { BulletList } from '@/components/BulletList';
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { useHub } from '@/hooks/twin/useTwinQueries';
+import { useSession } from '@/hooks/useSession';
 
 const TEXT_BY_REASON = {
   requested: {
@@ -23,6 +25,20 @@ const REMOVED_ITEMS = [
   'Your decisions, drafts and kits',
   'Exported cards and PDFs',
 ].map((text) => ({ icon: X, text }));
+
+/** The opt-in is stored on the server, so it is unknown while the hub cannot be read. */
+function TwinNotice(): ReactElement | null {
+  const isSignedIn = useSession() !== null;
+  const isOptedIn = useHub().data?.optIn;
+  if (!isSignedIn || isOptedIn === false) return null;
+
+  return (
+    <AppText variant="small" color="textSecondary">
+      {isOptedIn ? 'Member Twin stays on' : 'If Member Twin is on, it stays on'}, so you can still
+      be matched. To stop it, first switch it off on the Twin tab.
+    </AppText>
+  );
+}
 
 export type ClearDataReason = keyof typeof TEXT_BY_REASON;
 
@@ -64,9 +80,12 @@ export function ClearDataDialog({
     >
       <BulletList items={REMOVED_ITEMS} iconColor="negative" color="textPrimary" />
       {reason === 'requested' && (
-        <AppText variant="small" color="textSecondary">
-          A kit can be restored after you sign in, but not its figures, notes or plan.
-        </AppText>
+        <>
+          <AppText variant="small" color="textSecondary">
+            A kit can be restored after you sign in, but not its figures, notes or plan.
+          </AppText>
+          <TwinNotice />
+        </>
       )}
     </ConfirmationDialog>
   );
