@@ -63,6 +63,13 @@ export function KitPurchaseScreen({ navigation, route }: ScreenProps<'KitPurchas
         decisionName={name}
         decisionSummary={describeRaiseTerms(terms, currency, formatter)}
       />
+      {isPending && (
+        <Button
+          variant="text"
+          label="See the figures"
+          onPress={() => navigation.navigate('RaiseTest', { decisionId }, { pop: true })}
+        />
+      )}
       {isDescriptionVisible && (
         <>
           <KitContents />

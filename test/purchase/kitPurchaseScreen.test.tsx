@@ -157,3 +157,21 @@ test('returning to a pending purchase shows its status in place of the descripti
   expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
   expect(screen.queryByText('What is inside')).toBeNull();
 });
+
+describe('the figures of a pending purchase', () => {
+  beforeEach(async () => {
+    await openKitPurchase(createBuyerServices('pending'));
+    for (const label of [BUY_LABEL, 'Back', 'Back', /^Team lead raise/]) await pressControl(label);
+    await pressControl('See the figures');
+  });
+
+  test('can be read', () => {
+    expect(screen.getByLabelText('Life-Hour: $18.38 today, $18.09 with the raise')).toBeVisible();
+  });
+
+  test('lead back to the status of the purchase', async () => {
+    await pressControl('Kit status');
+
+    expect(screen.getByText('Waiting for approval')).toBeVisible();
+  });
+});

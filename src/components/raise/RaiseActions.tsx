@@ -10,6 +10,7 @@ import { Columns } from '@/components/Columns';
 import { Footnote } from '@/components/Footnote';
 import { useDecisionSave } from '@/hooks/useDecisionSave';
 import type { ParseResultStore } from '@/hooks/useLiveForm';
+import { useIsPurchasePending } from '@/store/kitStore';
 import { saveRaiseTerms } from '@/store/saveRaiseTerms';
 import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import { spacing } from '@/theme';
@@ -26,6 +27,7 @@ interface RaiseActionsProps {
 
 export function RaiseActions({ form, decision, kit }: RaiseActionsProps): ReactElement {
   const navigation = useNavigation();
+  const purchaseLabel = useIsPurchasePending(decision.id) ? 'Kit status' : 'Buy kit';
   const { isValid, isSaved, saveLabel, startSave, sheetProps, submitSheet } = useDecisionSave(
     decision,
     form,
@@ -66,7 +68,7 @@ export function RaiseActions({ form, decision, kit }: RaiseActionsProps): ReactE
         {!hasKitEdits && (
           <Button
             variant={isSaved ? 'primary' : 'secondary'}
-            label={kit ? 'Open kit' : 'Buy kit'}
+            label={kit ? 'Open kit' : purchaseLabel}
             isDisabled={!isValid}
             onPress={() => (isSaved ? openKit() : startSave(openKit))}
           />
