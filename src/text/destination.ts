@@ -41,7 +41,8 @@ export function describeEquivalentPay(
   if (equivalentPay === null || period === 'year') return caption;
 
   const periodPay = mapEstimate(equivalentPay, (annualPay) => calculatePeriodPay(annualPay, job));
-  const amount = formatter.formatPayAmount(periodPay, currency, period);
+  const formatAmount = period === 'hour' ? formatter.formatMoney : formatter.formatWholeMoney;
+  const amount = formatAmount(periodPay, currency);
   const payments = period === 'month' ? `, paid ${paymentsPerYear} times` : '';
   return `${caption} That is ${amount} ${PAY_PERIOD_UNITS[period]}${payments}.`;
 }

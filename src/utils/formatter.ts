@@ -12,13 +12,13 @@ export const PERCENT_FRACTION_DIGITS = 1;
 const MONEY_RANGE_SIGNIFICANT_DIGITS = 3;
 const NO_BREAK_SPACE = '\u00A0';
 
-/** Every method takes a single value or a range. A range is rounded outward, as in "73 to 98". */
+/** An `Estimate` that is a range is rounded outward, as in "73 to 98". */
 export interface Formatter {
   /** With the currency's own fraction digits: "$22.06", "¥1,961". */
   formatMoney: (amount: Estimate, currency: string) => string;
   formatWholeMoney: (amount: Estimate, currency: string) => string;
-  /** Whole money, except for an hourly rate. */
-  formatPayAmount: (amount: Estimate, currency: string, period: PayPeriod) => string;
+  /** Pay as typed: "$3,333" or "$3,333.40". An hourly rate always has its fraction digits. */
+  formatPayAmount: (amount: number, currency: string, period: PayPeriod) => string;
   /** Whole money with a sign: "+$9,000". */
   formatMoneyChange: (amount: Estimate, currency: string) => string;
   formatPercent: (fraction: Estimate, maxFractionDigits?: number) => string;
@@ -103,7 +103,9 @@ export function createFormatter(languageTag: string): Formatter {
     formatMoney,
     formatWholeMoney,
     formatPayAmount: (amount, currency, period) =>
-      period === 'hour' ? formatMoney(amount, currency) : formatWholeMoney(amount, currency),
+      period === 'hour' || !Number.isInteger(amount)
+        ? formatMoney(amount, currency)
+        : formatWholeMoney(amount, currency),
     formatMoneyChange: (amount, currency) =>
       formatEstimate(amount, { options: getMoneyOptions(currency, 0), hasPlusSign: true }),
     formatPercent: (fraction, maximumFractionDigits = PERCENT_FRACTION_DIGITS) =>

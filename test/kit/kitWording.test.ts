@@ -137,3 +137,20 @@ describe('for any valid terms, the wording', () => {
     fc.assert(property, { seed: 1 });
   });
 });
+
+describe('an unchanged monthly pay of $3,333.40', () => {
+  const job = buildJobTerms({ pay: buildPay(3333.4, { period: 'month' }) });
+  const terms = buildRaiseTerms({ currentJob: job, newJob: job });
+
+  test('keeps its cents where the offer is quoted', () => {
+    expect(getScenarioTexts(terms)[0]?.unit).toBe('a year, or $3,333.40 a month');
+  });
+
+  test('is also the monthly figure of the threshold that it matches', () => {
+    expect(getThresholdText(terms).unit).toBe('a year, or $3,333.40 a month');
+  });
+
+  test('has a whole threshold after inflation', () => {
+    expect(getThresholdText(terms).afterInflation).toContain('**$3,501 a month**');
+  });
+});

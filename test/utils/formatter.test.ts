@@ -26,10 +26,12 @@ test('puts the sign of a money change before the symbol', () => {
 });
 
 test.each([
-  ['hour', '$18.50'],
-  ['month', '$19'],
-] as const)('formats pay per %s as %s', (period, text) => {
-  expect(formatter.formatPayAmount(18.5, 'USD', period)).toBe(text);
+  [18, 'hour', '$18.00'],
+  [18.5, 'hour', '$18.50'],
+  [3333, 'month', '$3,333'],
+  [3333.4, 'month', '$3,333.40'],
+] as const)('formats pay of %d per %s as %s', (amount, period, text) => {
+  expect(formatter.formatPayAmount(amount, 'USD', period)).toBe(text);
 });
 
 test('rounds a range outward', () => {

@@ -24,18 +24,27 @@ export function createKitContext(
   return { ...calculateKitAnalysis(type, terms), terms, currency, formatter };
 }
 
+/** A threshold that the offer matches differs from it only by rounding to a whole income. */
+function isOfferedIncome(context: KitContext, annualIncome: number): boolean {
+  const { offeredIncome, offerPosition, thresholdIncome } = context;
+  return (
+    annualIncome === offeredIncome ||
+    (offerPosition === 'equal' && annualIncome === thresholdIncome)
+  );
+}
+
 /**
  * Formats `annualIncome` in the pay period of the offer, as in "$4,657 a month". Any amount other
  * than the offer is rounded up, so that the amount shown never adds up to less than `annualIncome`.
  */
 export function formatPeriodPay(context: KitContext, annualIncome: number): string {
-  const { terms, currency, formatter, offeredIncome } = context;
+  const { terms, currency, formatter } = context;
   const { amount: offeredAmount, period } = terms.newJob.pay;
   const fractionDigits = period === 'hour' ? getCurrency(currency).fractionDigits : 0;
   const roundedAmount = Big(calculatePeriodPay(annualIncome, terms.newJob))
     .round(fractionDigits, Big.roundUp)
     .toNumber();
-  const amount = annualIncome === offeredIncome ? offeredAmount : roundedAmount;
+  const amount = isOfferedIncome(context, annualIncome) ? offeredAmount : roundedAmount;
   return `${formatter.formatPayAmount(amount, currency, period)} ${PAY_PERIOD_UNITS[period]}`;
 }
 
