@@ -1,6 +1,7 @@
 import { getPlace } from '@/data/places';
 import { type Decision, MAX_DECISION_NAME_LENGTH, type RaiseTerms } from '@/types/decision';
 import type { Pay } from '@/types/job';
+import type { OfferDecision } from '@/types/offer';
 import type { Formatter } from '@/utils/formatter';
 
 import { PAY_PERIOD_UNITS } from './pay';
@@ -45,6 +46,16 @@ export function describeDecision(decision: Decision, formatter: Formatter): stri
   const { job, currency, placeId } = decision.terms;
   const location = placeId === decision.baseline.homePlaceId ? '' : ` in ${getPlace(placeId).name}`;
   return `${typeLabel} · ${describePay(job.pay, currency, formatter)}${location}`;
+}
+
+function createOfferName(placeId: string): string {
+  return `Offer in ${getPlace(placeId).name}`;
+}
+
+/** The name follows `placeId` until the user saves or renames the offer. */
+export function getOfferName({ name, terms, draftValues }: OfferDecision, placeId: string): string {
+  const isRenamed = draftValues !== undefined && name !== createOfferName(draftValues.placeId);
+  return terms !== null || isRenamed ? name : createOfferName(placeId);
 }
 
 /** Appends " (copy)", and removes whole characters from `name` until the result is a valid name. */

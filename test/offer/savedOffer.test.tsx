@@ -54,6 +54,29 @@ describe('a new offer of €70,000 in Berlin', () => {
 
     expect(screen.getByLabelText('Work hours')).toHaveDisplayValue('4x');
   });
+
+  test('takes the name of its new place when it is reopened as a draft', async () => {
+    await pressControl('Back');
+    await pressControl(/^Offer in Berlin, Draft/);
+
+    await chooseOfferPlace('Lisbon');
+    await pressControl('Back');
+
+    expect(decisionStore.getState().decisions).toMatchObject([{ name: 'Offer in Lisbon' }]);
+  });
+
+  test('keeps a name that the user gave its draft when the place changes', async () => {
+    for (const label of ['Back', 'Options for Offer in Berlin', 'Rename'])
+      await pressControl(label);
+    await fillField('Name', 'Studio');
+    await pressControl('Save');
+    await pressControl(/^Studio, Draft/);
+
+    await chooseOfferPlace('Lisbon');
+    await pressControl('Back');
+
+    expect(decisionStore.getState().decisions).toMatchObject([{ name: 'Studio' }]);
+  });
 });
 
 describe('a saved offer', () => {

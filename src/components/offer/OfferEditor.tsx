@@ -14,6 +14,7 @@ import { createOfferSchema, createOfferValues, formatOfferValues } from '@/forms
 import { useLiveForm } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { saveDecision, useDecision } from '@/store/decisionStore';
+import { getOfferName } from '@/text/decisionSummary';
 import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import type { OfferDecision, OfferTerms, OfferValues } from '@/types/offer';
 
@@ -55,11 +56,11 @@ export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProp
     createSchema,
   );
   const place = getPlace(useWatch({ control: form.methods.control, name: 'placeId' }));
-  const decision = isStored ? storedDecision : { ...localDecision, name: `Offer in ${place.name}` };
+  const decision = { ...sourceDecision, name: getOfferName(sourceDecision, place.id) };
 
   function updateDecision(changes: Partial<OfferDecision>): void {
-    if (isStored) void saveDecision({ ...decision, ...changes });
-    else setLocalDecision({ ...decision, ...changes });
+    if (isStored) void saveDecision({ ...storedDecision, ...changes });
+    else setLocalDecision({ ...localDecision, ...changes });
   }
 
   const header = (
