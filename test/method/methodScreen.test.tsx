@@ -6,6 +6,8 @@ import { expectAccessibleControls } from '../support/accessibility';
 import { buildJakartaProfile } from '../support/placeFactories';
 import { pressControl, renderApp } from '../support/renderApp';
 
+jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
+
 beforeEach(async () => {
   await renderApp({ profile: buildJakartaProfile() });
   await pressControl('Settings');
@@ -34,4 +36,8 @@ test('credits a source for every profile', async () => {
 
 test('states the income limit of the user’s currency', () => {
   expect(screen.getByText(/Up to IDR\s1,000,000,000,000/)).toBeOnTheScreen();
+});
+
+test('shows the version of the app', () => {
+  expect(screen.getByText('Wagedial version 2.3.4')).toBeOnTheScreen();
 });

@@ -50,6 +50,17 @@ test('Share card opens the system share sheet once', async () => {
   expect(shareImage).toHaveBeenCalledTimes(1);
 });
 
+test('a cancelled share shows no error and can be repeated', async () => {
+  const shareImage = await openShareScreen();
+  // The system share sheet resolves without a value when the user dismisses it.
+  shareImage.mockResolvedValueOnce(undefined);
+
+  await pressControl('Share card');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Share card' })).toBeEnabled();
+});
+
 test('a failed export is announced', async () => {
   const shareImage = await openShareScreen();
   shareImage.mockRejectedValueOnce(new Error('ENOSPC'));
