@@ -87,6 +87,7 @@ export async function loadSampleProfile({
   await saveDecision({
     ...createDecisionBase(decisionName, home.currency),
     type: 'raise',
+    homePlaceId: home.homePlaceId,
     terms: { ...terms, marginalTaxRate: null },
   });
 }

@@ -19,13 +19,19 @@ const hourlyRaise = buildRaiseDecision({ name: 'Move to the depot', terms: SAMPL
 const FILLED = { decisions: [raise, buildHomeOffer(), draft], kits: [buildKit(raise.id)] };
 const LONG = {
   profile: buildJakartaProfile(),
-  decisions: [buildRaiseDecision(LONG_DECISION), buildRangeOffer(), hourlyRaise],
+  decisions: [
+    buildRaiseDecision({ ...LONG_DECISION, homePlaceId: 'jakarta' }),
+    buildRangeOffer(),
+    hourlyRaise,
+  ],
   pendingDecisionIds: [hourlyRaise.id],
 };
 const SHARED_STATES = { filled: FILLED, long: LONG, hidden: { ...FILLED, areAmountsHidden: true } };
 const COMPARE_STATES = {
   ...SHARED_STATES,
   range: { decisions: [raise, buildRangeOffer()] },
+  moved: { profile: buildJakartaProfile(), decisions: [raise, buildHomeOffer()] },
+  'moved-single': { profile: buildJakartaProfile(), decisions: [raise] },
   single: { decisions: [raise] },
   empty: { decisions: [draft] },
   'no-income': { profile: buildProfile({ income: null }), decisions: [raise] },

@@ -1,6 +1,6 @@
 import type { Baseline } from '@/types/baseline';
 import type { ComparedJob, DecisionChanges } from '@/types/comparison';
-import type { Decision, RaiseTerms } from '@/types/decision';
+import type { Decision, RaiseDecision, RaiseTerms } from '@/types/decision';
 import type { OfferResult } from '@/types/offer';
 import type { RaiseResult } from '@/types/raise';
 
@@ -69,9 +69,31 @@ function measureRaise(terms: RaiseTerms, currency: string, baseline: Baseline): 
   };
 }
 
+/** Converts the currency only. The prices and the tax rate of `baseline` do not apply to `terms`. */
+function convertRaise(terms: RaiseTerms, currency: string, baseline: Baseline): ComparedJob {
+  const input = createRaiseInput(terms);
+  return {
+    grossIncome: convertCurrency(input.newJob.grossIncome, currency, baseline.currency),
+    netIncome: convertCurrency(calculateNewNetIncome(input), currency, baseline.currency),
+    adjustedNetIncome: null,
+    lifeHour: null,
+    schedule: terms.newJob,
+    exchangeRate: getExchangeRate(currency, baseline.currency),
+    changes: null,
+  };
+}
+
+export function isFromAnotherHome({ homePlaceId }: RaiseDecision, baseline: Baseline): boolean {
+  return homePlaceId !== baseline.homePlaceId;
+}
+
 /** Measures `decision` against `baseline`, whatever today's job was when it was saved. */
 export function measureDecision(decision: CompleteDecision, baseline: Baseline): ComparedJob {
-  if (decision.type !== 'offer') return measureRaise(decision.terms, decision.currency, baseline);
+  if (decision.type !== 'offer') {
+    return isFromAnotherHome(decision, baseline)
+      ? convertRaise(decision.terms, decision.currency, baseline)
+      : measureRaise(decision.terms, decision.currency, baseline);
+  }
   const result = calculateRebasedOfferResult(decision.terms, decision.baseline, baseline);
   return {
     grossIncome: result.grossIncome,

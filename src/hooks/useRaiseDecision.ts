@@ -8,11 +8,12 @@ import { useNumberLocale } from './useNumberLocale';
 
 /** Returns the stored raise with `decisionId`, or a new one that is stored when first saved. */
 export function useRaiseDecision(decisionId: string | undefined): RaiseDecision {
-  const { currency } = useProfile();
+  const { currency, homePlaceId } = useProfile();
   const { languageTag } = useNumberLocale();
   const [newDecision] = useState((): RaiseDecision => {
     const date = new Date().toLocaleDateString(languageTag, { month: 'short', day: 'numeric' });
-    return { ...createDecisionBase(`Pay review, ${date}`, currency), type: 'raise', terms: null };
+    const decisionBase = createDecisionBase(`Pay review, ${date}`, currency);
+    return { ...decisionBase, type: 'raise', homePlaceId, terms: null };
   });
   const requestedDecision = useDecision(decisionId);
   const storedNewDecision = useDecision(newDecision.id);
@@ -21,5 +22,5 @@ export function useRaiseDecision(decisionId: string | undefined): RaiseDecision 
 
   // The decision of a restored kit follows the profile until it holds an amount.
   const hasFigures = decision.terms !== null || decision.draftValues !== undefined;
-  return hasFigures ? decision : { ...decision, currency };
+  return hasFigures ? decision : { ...decision, currency, homePlaceId };
 }

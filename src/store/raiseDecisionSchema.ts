@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
-import { decisionBaseSchema, jobTermsSchema, taxRateSchema } from './commonSchemas';
+import { decisionBaseSchema, jobTermsSchema, placeIdSchema, taxRateSchema } from './commonSchemas';
 import { jobValuesSchema } from './jobValuesSchema';
 
 export const raiseDecisionSchema = v.object({
   ...decisionBaseSchema.entries,
   type: v.picklist(['raise', 'promotion']),
+  homePlaceId: placeIdSchema,
   terms: v.nullable(
     v.object({
       currentJob: jobTermsSchema,

@@ -1,5 +1,9 @@
+import { isFromAnotherHome } from '@/calculations/comparison';
 import { calculateAnnualHours, countCommuteDays } from '@/calculations/job';
+import { getPlace } from '@/data/places';
+import type { Baseline } from '@/types/baseline';
 import type { ComparedJob, DecisionChanges } from '@/types/comparison';
+import type { Decision } from '@/types/decision';
 import type { Estimate } from '@/types/estimate';
 import type { Formatter } from '@/utils/formatter';
 
@@ -27,7 +31,7 @@ function isRaise(job: ComparedJob): boolean {
 }
 
 function isPriceAdjusted({ netIncome, adjustedNetIncome }: ComparedJob): boolean {
-  return adjustedNetIncome !== netIncome;
+  return adjustedNetIncome !== null && adjustedNetIncome !== netIncome;
 }
 
 function getMoneyChangeLabel(jobs: ComparedJob[]): string {
@@ -54,11 +58,15 @@ export function listComparisonRows(
     return { label, cells };
   }
 
-  return [
+  const rows = [
     createValueRow('Income', (job) => formatWholeMoney(job.grossIncome, currency)),
     createValueRow('Take-home', (job) => formatWholeMoney(job.netIncome, currency)),
-    jobs.some(isPriceAdjusted) &&
-      createValueRow('At home prices', (job) => formatWholeMoney(job.adjustedNetIncome, currency)),
+    jobs.some(isPriceAdjusted) && {
+      label: 'At home prices',
+      cells: jobs.map(({ adjustedNetIncome }) =>
+        adjustedNetIncome === null ? null : { text: formatWholeMoney(adjustedNetIncome, currency) },
+      ),
+    },
     createValueRow('Hours a week', ({ schedule }) => formatHours(schedule.weeklyHours, 2)),
     createValueRow('Commute', ({ schedule }) => `${formatNumber(schedule.commuteMinDaily)} min`),
     createValueRow('Days on site', ({ schedule }) => {
@@ -69,6 +77,23 @@ export function listComparisonRows(
     createChangeRow('Life-Hour', 'lifeHourChange'),
     jobs.some(isRaise) && createChangeRow('Life-Hour after inflation', 'realLifeHourChange'),
   ].filter((row) => row !== false);
+  return rows.filter(({ cells }) => cells.some((cell) => cell !== null));
+}
+
+/** Says why a raise from another home has no Life-Hour or change. Null without such a raise. */
+export function describeOtherHomeRaises(
+  decisions: Decision[],
+  baseline: Baseline,
+): { title: string; message: string } | null {
+  const placeNames = decisions
+    .filter((decision) => decision.type !== 'offer')
+    .filter((raise) => isFromAnotherHome(raise, baseline))
+    .map(({ homePlaceId }) => getPlace(homePlaceId).name);
+  if (placeNames.length === 0) return null;
+  return {
+    title: `A raise from ${[...new Set(placeNames)].join(' or ')} shows pay and hours only`,
+    message: `It holds no prices, so we cannot say what it buys in ${getPlace(baseline.homePlaceId).name}. For its Life-Hour and changes, enter it in the Offer Reader.`,
+  };
 }
 
 /** Returns the sentences that state what the comparison of `jobs` assumes. */

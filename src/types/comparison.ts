@@ -16,12 +16,13 @@ export interface DecisionChanges {
 export interface ComparedJob {
   grossIncome: number;
   netIncome: number;
-  /** `netIncome` at home prices. */
-  adjustedNetIncome: Estimate;
-  lifeHour: Estimate;
+  /** `netIncome` at home prices. Null for a raise from another home, which holds no prices. */
+  adjustedNetIncome: Estimate | null;
+  /** Null when `adjustedNetIncome` is null. */
+  lifeHour: Estimate | null;
   schedule: WorkSchedule;
   /** Null when no amount was converted. */
   exchangeRate: ExchangeRate | null;
-  /** Null for the baseline job itself. */
+  /** Null for the baseline job itself, and when `adjustedNetIncome` is null. */
   changes: DecisionChanges | null;
 }

@@ -31,6 +31,8 @@ export interface RaiseTerms {
 
 export interface RaiseDecision extends DecisionBase {
   type: 'raise' | 'promotion';
+  /** The user's home when the figures were entered. */
+  homePlaceId: string;
   /** Null for a draft, and for the decision of a restored kit until its figures are entered. */
   terms: RaiseTerms | null;
   draftValues?: RaiseValues;

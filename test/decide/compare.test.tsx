@@ -10,6 +10,7 @@ import {
   buildRangeOffer,
 } from '../support/decisionFactories';
 import { buildIncome, buildPay, buildProfile, buildRaiseDecision } from '../support/factories';
+import { buildJakartaProfile } from '../support/placeFactories';
 import { fillField, openTab, pressControl, renderApp } from '../support/renderApp';
 
 const raise = buildRaiseDecision();
@@ -92,6 +93,44 @@ test('a decision in another currency is converted, with the rate stated', async 
 
   expect(screen.getByText(`$${expectedIncome}`)).toBeOnTheScreen();
   expect(screen.getByText(/Converted at 1 EUR = /)).toBeOnTheScreen();
+});
+
+describe('a New York raise after a move to Jakarta', () => {
+  beforeEach(() => openCompare([raise, homeOffer], buildJakartaProfile()));
+
+  test('has no price-adjusted figure, Life-Hour or change', () => {
+    const rowLabels = screen
+      .getAllByLabelText(/\. Team lead raise: /)
+      .map(({ props }) => props['aria-label'].split('.')[0]);
+
+    expect(rowLabels).toEqual([
+      'Income',
+      'Take-home',
+      'Hours a week',
+      'Commute',
+      'Days on site',
+      'Time a year',
+    ]);
+  });
+
+  test('keeps its own tax rate', () => {
+    const expected = Math.round(convertCurrency(41_250, 'USD', 'IDR')).toLocaleString('en-US');
+
+    expect(screen.getByText(`IDR ${expected}`)).toBeOnTheScreen();
+  });
+
+  test('has a notice that says why', () => {
+    expect(screen.getByText('A raise from New York shows pay and hours only')).toBeOnTheScreen();
+  });
+});
+
+test('a raise has no change after a move within one currency', async () => {
+  const lisbonRaise = buildRaiseDecision({ homePlaceId: 'lisbon', currency: 'EUR' });
+
+  await openCompare([lisbonRaise], buildProfile({ homePlaceId: 'berlin', currency: 'EUR' }));
+
+  expect(screen.getByText('€55,000')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Real Raise\./)).toBeNull();
 });
 
 test('a second decision gets a column after the only picker was confirmed', async () => {

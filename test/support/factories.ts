@@ -58,6 +58,7 @@ export function buildRaiseDecision(overrides: Partial<RaiseDecision> = {}): Rais
     id: randomUUID(),
     type: 'raise',
     name: 'Team lead raise',
+    homePlaceId: 'new-york',
     currency: 'USD',
     terms: buildRaiseTerms(),
     isArchived: false,

@@ -1,4 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,7 +16,11 @@ import { Section } from '@/components/Section';
 import { SplitRow } from '@/components/SplitRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
-import { listComparisonNotes, listComparisonRows } from '@/text/comparison';
+import {
+  describeOtherHomeRaises,
+  listComparisonNotes,
+  listComparisonRows,
+} from '@/text/comparison';
 import { ESTIMATE_DISCLAIMER } from '@/text/disclaimer';
 import type { Baseline } from '@/types/baseline';
 
@@ -58,6 +63,7 @@ export function Comparison({ baseline, decisions }: ComparisonProps): ReactEleme
     })),
   ];
   const jobs = columns.map(({ job }) => job);
+  const otherHomeNotice = describeOtherHomeRaises(selectedDecisions, baseline);
   useAnnouncement(
     `Comparing today with ${selectedDecisions.map(({ name }) => name).join(' and ')}.`,
   );
@@ -72,6 +78,7 @@ export function Comparison({ baseline, decisions }: ComparisonProps): ReactEleme
         selectedDecisions={selectedDecisions}
         onChange={setSelectedIds}
       />
+      {otherHomeNotice && <Banner tone="warning" icon={MapPin} {...otherHomeNotice} />}
       <Card>
         <View>
           <AppText role="heading" variant="subheading">
@@ -82,7 +89,7 @@ export function Comparison({ baseline, decisions }: ComparisonProps): ReactEleme
           </AppText>
         </View>
         <LifeHourChart columns={columns} currency={baseline.currency} />
-        {jobs.some(({ lifeHour }) => isRange(lifeHour)) && (
+        {jobs.some(({ lifeHour }) => lifeHour !== null && isRange(lifeHour)) && (
           <SplitRow>
             <UnverifiedBadge />
             <ConfidenceBadge confidence="low" />

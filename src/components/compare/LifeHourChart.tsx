@@ -39,12 +39,9 @@ export function LifeHourChart({ columns, currency }: LifeHourChartProps): ReactE
   const { formatMoney } = useFormatter();
   const { width, onLayout } = useLayoutWidth(Infinity);
   const { fontScale } = useWindowDimensions();
-  const bars = columns.map(({ name, tone, job }) => ({
-    name,
-    tone,
-    value: job.lifeHour,
-    text: formatMoney(job.lifeHour, currency),
-  }));
+  const bars = columns.flatMap(({ name, tone, job: { lifeHour } }) =>
+    lifeHour === null ? [] : { name, tone, value: lifeHour, text: formatMoney(lifeHour, currency) },
+  );
   const figures = bars.map(({ text }) => text);
   const columnWidth = estimateMinColumnWidth(figures, fontScale) + spacing.small;
   const Bars = bars.length * columnWidth <= width ? ComparisonBars : BarRows;

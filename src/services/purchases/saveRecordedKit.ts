@@ -22,8 +22,9 @@ function findUnusedName(): string {
 function createRestoredDecision(decisionId: string): RaiseDecision {
   const { profile } = profileStore.getState();
   if (profile === null) throw new Error('Cannot restore a decision while profile is null');
-  const decisionBase = createDecisionBase(findUnusedName(), profile.currency);
-  return { ...decisionBase, id: decisionId, type: 'raise', terms: null };
+  const { currency, homePlaceId } = profile;
+  const decisionBase = createDecisionBase(findUnusedName(), currency);
+  return { ...decisionBase, id: decisionId, type: 'raise', homePlaceId, terms: null };
 }
 
 /** Resolves once the kit and its decision are on disk. An existing kit keeps its plan and notes. */
