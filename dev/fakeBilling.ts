@@ -13,6 +13,8 @@ export const FAKE_PURCHASE_OUTCOMES = [
   'error',
   'refused',
   'unavailable',
+  'priceLoading',
+  'priceError',
 ] as const;
 export type FakePurchaseOutcome = (typeof FAKE_PURCHASE_OUTCOMES)[number];
 
@@ -43,8 +45,14 @@ export function createFakeBilling(getOutcome: () => FakePurchaseOutcome): FakeBi
   return {
     store: 'google_play',
     isAvailable: async () => getOutcome() !== 'unavailable',
-    getKitPrice: async () => '$9.99',
     restore: readPurchases,
+
+    async getKitPrice() {
+      const outcome = getOutcome();
+      if (outcome === 'priceLoading') return new Promise(() => undefined);
+      if (outcome === 'priceError') throw new Error('The fake purchase outcome is "priceError"');
+      return '$9.99';
+    },
 
     async buyKit(decisionId) {
       const outcome = getOutcome();

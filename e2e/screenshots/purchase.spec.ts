@@ -40,6 +40,18 @@ test('unavailable, with long values and unchanged time', async ({ page }) => {
   await captureWithText(page, 'Not available in your region.', 'purchase-unavailable-long');
 });
 
+for (const [purchaseOutcome, expectedText, state] of [
+  ['priceLoading', 'Getting the store price…', 'price-loading'],
+  ['priceError', 'The store is not answering', 'store-failed'],
+] as const) {
+  test(state, async ({ page }) => {
+    await presetDevSettings(page, { purchaseOutcome });
+    await openKitPurchase(page);
+    await signIn(page);
+    await captureWithText(page, expectedText, `purchase-${state}`);
+  });
+}
+
 for (const [purchaseOutcome, expectedText] of [
   ['pending', 'Waiting for approval'],
   ['cancel', 'Purchase cancelled'],
