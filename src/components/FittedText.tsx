@@ -27,7 +27,11 @@ export const FittedText = memo(function FittedText({
   const { width, onLayout } = useLayoutWidth(Infinity);
   const fontScale = useFontScale(variant);
   const { fontSize, lineHeight, letterSpacing } = { letterSpacing: 0, ...typography[variant] };
-  const fittedFontSize = Math.min(fontSize * fontScale, width / estimateTextWidth(children, 1));
+  // Whole points, because a text renderer caches its glyphs for each distinct size.
+  const fittedFontSize = Math.min(
+    fontSize * fontScale,
+    Math.max(1, Math.floor(width / estimateTextWidth(children, 1))),
+  );
 
   return (
     <View style={[styles.box, style]} onLayout={onLayout}>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, sizes } from '@/theme';
@@ -14,7 +14,7 @@ interface FootnoteProps {
   children: ReactNode;
 }
 
-export function Footnote({
+export const Footnote = memo(function Footnote({
   icon,
   align = 'center',
   color = 'textMuted',
@@ -32,7 +32,7 @@ export function Footnote({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { fonts, spacing } from '@/theme';
@@ -16,6 +16,14 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchFieldProps, 'onChangeText'>): ReactElement {
+  return (
+    <IconButton icon={X} iconSize={18} label="Clear search" onPress={() => onChangeText('')} />
+  );
+});
+
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
   return (
     <TextField
@@ -29,16 +37,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       autoCorrect={false}
       enterKeyHint="search"
       prefix={<Icon icon={Search} color="textMuted" />}
-      suffix={
-        value !== '' && (
-          <IconButton
-            icon={X}
-            iconSize={18}
-            label="Clear search"
-            onPress={() => onChangeText('')}
-          />
-        )
-      }
+      suffix={value !== '' && <ClearButton onChangeText={onChangeText} />}
       boxStyle={styles.box}
       style={styles.input}
     />

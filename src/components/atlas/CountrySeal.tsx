@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors, fonts, tones, typography } from '@/theme';
@@ -13,7 +13,10 @@ interface CountrySealProps {
 }
 
 /** A country code inside a small dial. Borders draw it, because an SVG in each row mounts slowly. */
-export function CountrySeal({ iso3, isLit }: CountrySealProps): ReactElement {
+export const CountrySeal = memo(function CountrySeal({
+  iso3,
+  isLit,
+}: CountrySealProps): ReactElement {
   return (
     <View style={[styles.ring, isLit && styles.litRing]}>
       <View style={[styles.face, isLit && styles.litFace]}>
@@ -23,7 +26,7 @@ export function CountrySeal({ iso3, isLit }: CountrySealProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const circle = {
   alignItems: 'center',

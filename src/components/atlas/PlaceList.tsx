@@ -22,7 +22,7 @@ import { PlaceRow } from './PlaceRow';
 const MIN_SINGLE_LINE_WIDTH = 350;
 
 const INITIAL_ROW_COUNT = 8;
-/** In screen heights. A search result renders only the rows in view until the user scrolls it. */
+/** In screen heights. Until the user scrolls, only the rows in view render, so a search has few to update. */
 const WINDOW_SIZES = { searching: 1, browsing: 7 };
 
 const listHeader = (
@@ -48,7 +48,7 @@ export function PlaceList({ places, emptyState }: PlaceListProps): ReactElement 
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
 
-  const [browsedPlaces, setBrowsedPlaces] = useState(places);
+  const [browsedPlaces, setBrowsedPlaces] = useState<Place[] | null>(null);
   const isScrolled = useRef(false);
   const listRef = useRef<FlatList<Place>>(null);
   useScrollToTop(listRef);

@@ -17,6 +17,10 @@ interface PlaceRowProps {
   onPress: (placeId: string) => void;
 }
 
+const Chevron = memo(function Chevron(): ReactElement {
+  return <View style={styles.chevron} />;
+});
+
 /** A search renders many rows on each keystroke, so a row has no SVG and no animated Touchable. */
 export const PlaceRow = memo(function PlaceRow({
   place,
@@ -40,7 +44,7 @@ export const PlaceRow = memo(function PlaceRow({
         {isStacked && <PlaceBadge place={place} />}
       </View>
       {!isStacked && <PlaceBadge place={place} />}
-      <View style={styles.chevron} />
+      <Chevron />
     </Pressable>
   );
 });

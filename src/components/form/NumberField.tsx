@@ -84,7 +84,7 @@ export function NumberField({
   const fontScale = useFontScale(variant);
   const fittedFontSize = Math.max(
     MIN_FONT_SIZE,
-    (width - CARET_WIDTH) / estimateTextWidth(field.text, 1),
+    Math.floor((width - CARET_WIDTH) / estimateTextWidth(field.text, 1)),
   );
   const fontSize = Math.min(typography[variant].fontSize * fontScale, fittedFontSize);
 

@@ -1,5 +1,5 @@
 import Percent from 'lucide-react-native/icons/percent';
-import type { ReactElement } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,48 +7,61 @@ import { Chip } from '@/components/Chip';
 import { showToast } from '@/components/Toast';
 import { increasePayValues } from '@/forms/raiseForm';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useParseResultStore } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { spacing } from '@/theme';
-import type { RaiseValues } from '@/types/formValues';
+import type { PayValues, RaiseValues } from '@/types/formValues';
 import { isDeepEqual } from '@/utils/isDeepEqual';
 
 import { JobRow, RowHeading } from './JobRow';
 
 const PRESET_RAISES = [0.03, 0.05, 0.1];
 
-/** Fills the new income from a percentage, which is how many raises are offered. */
-export function RaisePresets({ currency }: { currency: string }): ReactElement {
-  const context = { locale: useNumberLocale(), currency };
-  const formatter = useFormatter();
-  const { control, getValues, setValue } = useFormContext<RaiseValues>();
-  const selectedRaise = useWatch({
-    control,
-    name: ['currentJob.pay', 'newJob.pay'],
-    compute: ([currentPay, newPay]) =>
-      PRESET_RAISES.find((raise) =>
-        isDeepEqual(increasePayValues(currentPay, raise, context), newPay),
-      ) ?? null,
-  });
+interface Preset {
+  label: string;
+  /** Null while today's pay is invalid. */
+  pay: PayValues | null;
+}
 
-  function applyRaise(raise: number): void {
-    const newPay = increasePayValues(getValues('currentJob.pay'), raise, context);
-    if (newPay) setValue('newJob.pay', newPay);
+function PresetChips({ presets }: { presets: Preset[] }): ReactElement {
+  const { getValues, setValue } = useFormContext<RaiseValues>();
+  const selectedPreset = useSyncExternalStore(useParseResultStore().subscribe, () =>
+    presets.find(({ pay }) => isDeepEqual(pay, getValues('newJob.pay'))),
+  );
+
+  function applyPreset({ pay }: Preset): void {
+    if (pay) setValue('newJob.pay', pay);
     else showToast({ tone: 'info', icon: Percent, title: 'Enter your income today first' });
   }
 
   return (
+    <View role="radiogroup" aria-label="Add to today’s pay" style={styles.chips}>
+      {presets.map((preset) => (
+        <Chip
+          key={preset.label}
+          label={preset.label}
+          isSelected={preset === selectedPreset}
+          onPress={() => applyPreset(preset)}
+          style={styles.chip}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Fills the new income from a percentage, which is how many raises are offered. */
+export function RaisePresets({ currency }: { currency: string }): ReactElement {
+  const context = { locale: useNumberLocale(), currency };
+  const formatter = useFormatter();
+  const currentPay = useWatch<RaiseValues, 'currentJob.pay'>({ name: 'currentJob.pay' });
+  const presets = PRESET_RAISES.map((raise) => ({
+    label: formatter.formatPercentChange(raise),
+    pay: increasePayValues(currentPay, raise, context),
+  }));
+
+  return (
     <JobRow heading={<RowHeading label="Or add" caption="to today’s pay" />}>
-      <View role="radiogroup" aria-label="Add to today’s pay" style={styles.chips}>
-        {PRESET_RAISES.map((raise) => (
-          <Chip
-            key={raise}
-            label={formatter.formatPercentChange(raise)}
-            isSelected={raise === selectedRaise}
-            onPress={() => applyRaise(raise)}
-            style={styles.chip}
-          />
-        ))}
-      </View>
+      <PresetChips presets={presets} />
     </JobRow>
   );
 }
