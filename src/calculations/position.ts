@@ -1,10 +1,9 @@
-import erfc from '@stdlib/math-base-special-erfc';
-
 import { atlas } from '@/data/atlas';
 import type { Estimate } from '@/types/estimate';
 import type { IncomeDistribution } from '@/types/incomeOverview';
 
 import { mapEstimate } from './estimate';
+import { calculateNormalCdf } from './normalDistribution';
 
 export const MODELLED_COUNTRY_COUNT = atlas.nationalDistributions.length;
 
@@ -15,7 +14,7 @@ export function calculateLognormalPercentile(
   incomeSpread: number,
 ): number {
   const standardScore = Math.log(income / medianIncome) / incomeSpread;
-  return (100 * erfc(-standardScore / Math.SQRT2)) / 2;
+  return 100 * calculateNormalCdf(standardScore);
 }
 
 /** `localIncome` is gross annual income in the currency of `distribution`. */

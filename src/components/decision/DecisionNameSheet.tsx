@@ -1,13 +1,12 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement, ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import type { ModalProps } from '@/components/ModalFrame';
 import { TextField } from '@/components/TextField';
 import { decisionNameSchema } from '@/forms/decisionName';
+import { parseFormValues } from '@/forms/formParser';
 
 interface NameFormProps {
   initialName: string;
@@ -18,12 +17,14 @@ interface NameFormProps {
 }
 
 function NameForm({ initialName, onSubmit, children }: NameFormProps): ReactElement {
-  const { control, handleSubmit } = useForm({
-    defaultValues: { name: initialName },
-    resolver: valibotResolver(decisionNameSchema),
-  });
-  const { field, fieldState } = useController({ control, name: 'name' });
-  const submitName = handleSubmit(({ name }) => onSubmit(name));
+  const [name, setName] = useState(initialName);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { output, errors } = parseFormValues(decisionNameSchema, { name });
+
+  function submitName(): void {
+    setIsSubmitted(true);
+    if (output) onSubmit(output.name);
+  }
 
   return (
     <>
@@ -32,16 +33,16 @@ function NameForm({ initialName, onSubmit, children }: NameFormProps): ReactElem
         label="Name"
         hint="Kept on this phone only."
         hintIcon={Lock}
-        value={field.value}
-        error={fieldState.error?.message}
+        value={name}
+        error={isSubmitted ? errors.name : undefined}
         // Only the suggested name is selected: Android would also select typed text at a layout.
-        selectTextOnFocus={!fieldState.isDirty}
+        selectTextOnFocus={name === initialName}
         autoComplete="off"
         returnKeyType="done"
-        onChangeText={field.onChange}
-        onSubmitEditing={() => void submitName()}
+        onChangeText={setName}
+        onSubmitEditing={submitName}
       />
-      <Button label="Save" onPress={() => void submitName()} />
+      <Button label="Save" onPress={submitName} />
     </>
   );
 }
