@@ -52,6 +52,7 @@ async function captureFormulaSheets(page: Page, namePrefix: string) {
     await getButton(page, buttonName).click();
     await captureScreen(page, `${namePrefix}-${name}`);
     await getButton(page, 'Done').click();
+    await getButton(page, 'Done').waitFor({ state: 'hidden' });
   }
 }
 
