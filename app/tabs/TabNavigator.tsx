@@ -12,7 +12,7 @@ import { TabBarItem } from '@/components/TabBarItem';
 import { useRecordOpenRoom } from '@/hooks/twin/useRecordOpenRoom';
 import { useTwinBadgeCount } from '@/hooks/twin/useTwinBadgeCount';
 import { useTwinConnection } from '@/hooks/twin/useTwinConnection';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 import type { TabParamList } from '@/types/navigation';
 
 import { AtlasScreen } from './AtlasScreen';
@@ -43,7 +43,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   }
 
   return (
-    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.tabBar, { paddingBottom: Math.max(insets.bottom, spacing.extraSmall) }]}
+    >
       {TABS.map(({ name, label, icon }, index) => (
         <TabBarItem
           key={name}

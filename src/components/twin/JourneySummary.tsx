@@ -22,7 +22,7 @@ export function JourneySummary({
       <MetricStrip
         metrics={[
           { label: 'Income band', value: formatIncomeBand(incomeBand) },
-          { label: 'Region', value: region },
+          { label: 'Region', value: region, isWrapped: true },
           {
             label: 'Career stage',
             value: careerStage ? CAREER_STAGE_TEXT[careerStage].label : NO_RESULT,
