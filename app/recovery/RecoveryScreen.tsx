@@ -1,7 +1,7 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -14,7 +14,7 @@ import { FailureLayout } from './FailureLayout';
 
 const EXPLANATIONS = {
   unreadable: {
-    icon: HardDrive,
+    icon: TriangleAlert,
     title: 'Your saved data could not be read',
     message: 'Part of it seems to be damaged. Try again, or restart your phone first.',
   },
