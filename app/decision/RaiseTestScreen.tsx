@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { countCorrectionDaysLeft } from '@/calculations/correctionPeriod';
 import { DraftGuard } from '@/components/decision/DraftGuard';
@@ -28,11 +28,8 @@ export function RaiseTestScreen({ route }: ScreenProps<'RaiseTest'>): ReactEleme
   const locale = useNumberLocale();
   const decision = useRaiseDecision(route.params?.decisionId);
   const { currency } = decision;
-  const createSchema = useCallback(
-    () => createRaiseSchema({ locale, currency }),
-    [locale, currency],
-  );
-  const form = useLiveForm(getInitialRaiseValues(decision, profile, locale), createSchema);
+  const schema = useMemo(() => createRaiseSchema({ locale, currency }), [locale, currency]);
+  const form = useLiveForm(getInitialRaiseValues(decision, profile, locale), schema);
 
   const kit = useKit(decision.id);
   const [openedAt] = useState(() => new Date());

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { Footnote } from '@/components/Footnote';
 import { LiveFormProvider } from '@/components/form/LiveFormProvider';
@@ -14,6 +14,7 @@ import { SaveIncomeButton } from '@/components/income/SaveIncomeButton';
 import { Section } from '@/components/Section';
 import { StackHeader } from '@/components/StackHeader';
 import { getPlace } from '@/data/places';
+import { createDependentSchema } from '@/forms/formParser';
 import { createIncomeSchema, createIncomeValues, type IncomeValues } from '@/forms/incomeForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLiveForm } from '@/hooks/useLiveForm';
@@ -28,11 +29,14 @@ export function IncomeScreen({ route }: ScreenProps<'Income'>): ReactElement {
   const formatter = useFormatter();
   const { currency } = profile;
   const home = getPlace(profile.homePlaceId);
-  const createSchema = useCallback(
-    ({ household }: IncomeValues) => createIncomeSchema(profile, household, locale),
+  const schema = useMemo(
+    () =>
+      createDependentSchema(({ household }: IncomeValues) =>
+        createIncomeSchema(profile, household, locale),
+      ),
     [profile, locale],
   );
-  const form = useLiveForm(createIncomeValues(profile, locale), createSchema);
+  const form = useLiveForm(createIncomeValues(profile, locale), schema);
 
   const showsAssumptionsFirst = route.params?.showsAssumptionsFirst ?? false;
   const assumptionFields = home.profile === null && <HomeAssumptionFields home={home} />;

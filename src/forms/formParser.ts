@@ -7,8 +7,6 @@ export interface ParseResult<Output> {
   errors: Record<string, string>;
 }
 
-export type SchemaFactory<Values, Output> = (values: Values) => v.GenericSchema<Values, Output>;
-
 export function parseFormValues<Values, Output>(
   schema: v.GenericSchema<Values, Output>,
   values: Values,
@@ -19,15 +17,9 @@ export function parseFormValues<Values, Output>(
   return { output: result.success ? result.output : null, errors };
 }
 
-/** Memoizes the last result, so that all the subscribers of a form share one parse per change. */
-export function createFormParser<Values, Output>(
-  createSchema: SchemaFactory<Values, Output>,
-): (values: Values) => ParseResult<Output> {
-  let cache: { key: string; result: ParseResult<Output> } | undefined;
-
-  return (values) => {
-    const key = JSON.stringify(values);
-    if (cache?.key !== key) cache = { key, result: parseFormValues(createSchema(values), values) };
-    return cache.result;
-  };
+/** Creates the schema of a form whose rules depend on some of its own values. */
+export function createDependentSchema<Values, Output>(
+  createSchema: (values: Values) => v.GenericSchema<Values, Output>,
+): v.GenericSchema<Values, Output> {
+  return v.lazy((values) => createSchema(values as Values));
 }

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import * as v from 'valibot';
 
 import { formatCount } from '@/text/count';
@@ -80,7 +79,8 @@ export function createNumberSchema(rule: NumberRule, locale: NumberLocale): Numb
 export function createPercentSchema(rule: NumberRule, locale: NumberLocale): NumberSchema {
   return v.pipe(
     createNumberSchema(rule, locale),
-    v.transform((percentage) => Big(percentage).div(100).toNumber()),
+    // An exponent shifts the decimal point exactly; 1.1 / 100 is 0.011000000000000001.
+    v.transform((percentage) => Number(`${percentage}e-2`)),
   );
 }
 

@@ -1,7 +1,9 @@
-import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { GenericSchema } from 'valibot';
+import { createStore } from 'zustand';
 
-import { createFormParser, type ParseResult, type SchemaFactory } from '@/forms/formParser';
+import { parseFormValues, type ParseResult } from '@/forms/formParser';
 
 export interface ParseResultStore<Output> {
   getResult: () => ParseResult<Output>;
@@ -17,22 +19,31 @@ export const ParseResultContext = createContext<ParseResultStore<unknown> | null
 /**
  * Creates a form whose output and errors derive synchronously from its values. A resolver is not
  * used because it is asynchronous and refreshes only the error of the edited field. The caller
- * does not re-render on a keystroke. `createSchema` must be memoized.
+ * does not re-render on a keystroke. `schema` must be memoized.
  */
 export function useLiveForm<Values extends FieldValues, Output>(
   defaultValues: DefaultValues<Values>,
-  createSchema: SchemaFactory<Values, Output>,
+  schema: GenericSchema<Values, Output>,
 ): LiveForm<Values, Output> {
   const methods = useForm<Values>({ defaultValues });
+  const resultStore = useMemo(
+    () => createStore(() => parseFormValues(schema, methods.getValues())),
+    [methods, schema],
+  );
 
-  return useMemo(() => {
-    const parseValues = createFormParser(createSchema);
-    return {
-      methods,
-      getResult: () => parseValues(methods.getValues()),
-      subscribe: (callback) => methods.subscribe({ formState: { values: true }, callback }),
-    };
-  }, [methods, createSchema]);
+  useLayoutEffect(
+    () =>
+      methods.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => resultStore.setState(parseFormValues(schema, values)),
+      }),
+    [methods, schema, resultStore],
+  );
+
+  return useMemo(
+    () => ({ methods, getResult: resultStore.getState, subscribe: resultStore.subscribe }),
+    [methods, resultStore],
+  );
 }
 
 /** Re-renders the caller only when the value that `select` returns changes identity. */

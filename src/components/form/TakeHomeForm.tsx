@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { Button } from '@/components/Button';
 import {
@@ -27,7 +27,7 @@ export function TakeHomeForm({ grossJob, currency, onSubmit }: TakeHomeFormProps
   const formatter = useFormatter();
   const form = useLiveForm<TakeHomeValues, number>(
     createTakeHomeValues(grossJob, { locale, currency }),
-    useCallback(
+    useMemo(
       () => createTakeHomeSchema(grossJob, { locale, currency }),
       [grossJob, locale, currency],
     ),

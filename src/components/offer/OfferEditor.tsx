@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { listOfferFactors } from '@/calculations/offer';
@@ -10,6 +10,7 @@ import { HideAmountsButton } from '@/components/HideAmountsButton';
 import { StackHeader } from '@/components/StackHeader';
 import { getPlace } from '@/data/places';
 import { readOfferDraft } from '@/forms/draftValues';
+import { createDependentSchema } from '@/forms/formParser';
 import { createOfferSchema, createOfferValues, formatOfferValues } from '@/forms/offerForm';
 import { useLiveForm } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
@@ -47,14 +48,14 @@ export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProp
       : createOfferValues(initialPlaceId ?? homePlaceId, baseline, locale);
   }
 
-  const createSchema = useCallback(
-    (values: OfferValues) => createOfferSchema(values, homePlaceId, locale),
+  const schema = useMemo(
+    () =>
+      createDependentSchema((values: OfferValues) =>
+        createOfferSchema(values, homePlaceId, locale),
+      ),
     [homePlaceId, locale],
   );
-  const form = useLiveForm(
-    readOfferDraft(sourceDecision, locale) ?? formatTerms(terms),
-    createSchema,
-  );
+  const form = useLiveForm(readOfferDraft(sourceDecision, locale) ?? formatTerms(terms), schema);
   const place = getPlace(useWatch({ control: form.methods.control, name: 'placeId' }));
   const decision = { ...sourceDecision, name: getOfferName(sourceDecision, place.id) };
 

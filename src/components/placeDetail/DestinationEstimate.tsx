@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { calculateDestinationResult, calculateHomeBuyingPower } from '@/calculations/destination';
 import { isPointRange } from '@/calculations/estimate';
@@ -95,11 +95,11 @@ export function DestinationEstimate({
   const locale = useNumberLocale();
   const formatter = useFormatter();
   const homePlaceId = home.place.id;
-  const createSchema = useCallback(
+  const schema = useMemo(
     () => createPlaceAssumptionsSchema(place, homePlaceId, locale),
     [place, homePlaceId, locale],
   );
-  const form = useLiveForm(getPlaceAssumptionValues(place, homePlaceId, locale), createSchema);
+  const form = useLiveForm(getPlaceAssumptionValues(place, homePlaceId, locale), schema);
 
   return (
     <LiveFormProvider form={form}>
