@@ -1,10 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutWidth } from '@/hooks/useLayoutWidth';
-import { typography } from '@/theme';
-import { estimateTextWidth } from '@/utils/estimateTextWidth';
+import { useFittedFont } from '@/hooks/useFittedFont';
 
 import { AppText, type AppTextProps } from './AppText';
 
@@ -14,24 +11,14 @@ interface FittedTextProps extends Omit<AppTextProps, 'children' | 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/**
- * A one-line figure that shrinks to its box. It sets the size itself because
- * `adjustsFontSizeToFit` is unreliable for text that has a `lineHeight`.
- */
+/** A one-line figure that shrinks to its box. */
 export const FittedText = memo(function FittedText({
   children,
   variant = 'body',
   style,
   ...textProps
 }: FittedTextProps): ReactElement {
-  const { width, onLayout } = useLayoutWidth(Infinity);
-  const fontScale = useFontScale(variant);
-  const { fontSize, lineHeight, letterSpacing } = { letterSpacing: 0, ...typography[variant] };
-  // Whole points, because a text renderer caches its glyphs for each distinct size.
-  const fittedFontSize = Math.min(
-    fontSize * fontScale,
-    Math.max(1, Math.floor(width / estimateTextWidth(children, 1))),
-  );
+  const { fontStyle, onLayout } = useFittedFont(children, variant);
 
   return (
     <View style={[styles.box, style]} onLayout={onLayout}>
@@ -41,11 +28,7 @@ export const FittedText = memo(function FittedText({
         variant={variant}
         numberOfLines={1}
         allowFontScaling={false}
-        style={{
-          fontSize: fittedFontSize,
-          lineHeight: lineHeight * fontScale,
-          letterSpacing: (letterSpacing * fittedFontSize) / fontSize,
-        }}
+        style={fontStyle}
       >
         {children}
       </AppText>

@@ -11,21 +11,25 @@ import { useNumberLocale } from './useNumberLocale';
 /** A half-typed number such as "1,200,0" is invalid, so its error waits for a pause in typing. */
 const ERROR_DELAY_MS = 900;
 
+export type FocusState = 'untouched' | 'focused' | 'blurred';
+
 interface NumberFieldState {
   text: string;
   /** The error to display, which can lag behind the form's validity. */
   error: string | undefined;
-  isFocused: boolean;
   changeText: (text: string) => void;
-  handleFocus: () => void;
-  handleBlur: () => void;
+  /** Rewrites valid text in the device's format, which shows the user how it was read. */
+  reformatText: () => void;
 }
 
-export function useNumberField(name: string, currency: string | undefined): NumberFieldState {
+export function useNumberField(
+  name: string,
+  currency: string | undefined,
+  focusState: FocusState,
+): NumberFieldState {
   const locale = useNumberLocale();
   const { field } = useController<Record<string, string>>({ name });
   const error = useFieldError(name);
-  const [focusState, setFocusState] = useState<'untouched' | 'focused' | 'blurred'>('untouched');
   const [debouncedError, setDebouncedError] = useState(error);
   const text = field.value;
 
@@ -41,9 +45,7 @@ export function useNumberField(name: string, currency: string | undefined): Numb
     return focusState !== 'focused' || error === debouncedError;
   }
 
-  /** Rewrites valid text in the device's format, which shows the user how it was read. */
-  function handleBlur(): void {
-    setFocusState('blurred');
+  function reformatText(): void {
     const result = parseDecimalInput(text, {
       decimalSeparator: locale.decimalSeparator,
       maxFractionDigits: MAX_INPUT_FRACTION_DIGITS,
@@ -59,9 +61,7 @@ export function useNumberField(name: string, currency: string | undefined): Numb
   return {
     text,
     error: isErrorVisible() ? error : undefined,
-    isFocused: focusState === 'focused',
     changeText: field.onChange,
-    handleFocus: () => setFocusState('focused'),
-    handleBlur,
+    reformatText,
   };
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { AppTextInput } from '@/components/AppTextInput';
 import { FormScreen } from '@/components/FormScreen';
-import { TextField } from '@/components/TextField';
+import { InputBox } from '@/components/InputBox';
 import { Touchable } from '@/components/Touchable';
 
 import { openRaiseTest } from './openRaiseTest';
@@ -11,8 +12,11 @@ import { advanceTimers, fillField } from '../support/renderApp';
 jest.mock('@/components/FormScreen', () => ({
   FormScreen: jest.fn(jest.requireActual('@/components/FormScreen').FormScreen),
 }));
-jest.mock('@/components/TextField', () => ({
-  TextField: jest.fn(jest.requireActual('@/components/TextField').TextField),
+jest.mock('@/components/AppTextInput', () => ({
+  AppTextInput: jest.fn(jest.requireActual('@/components/AppTextInput').AppTextInput),
+}));
+jest.mock('@/components/InputBox', () => ({
+  InputBox: jest.fn(jest.requireActual('@/components/InputBox').InputBox),
 }));
 jest.mock('@/components/Touchable', () => ({
   Touchable: jest.fn(jest.requireActual('@/components/Touchable').Touchable),
@@ -21,7 +25,7 @@ jest.mock('@/components/Touchable', () => ({
 test.each([
   ['Income with raise', '56000', 'Headline: +12%'],
   ['Weekly hours with raise', '45', 'Time a year: +240 h'],
-])('a keystroke in "%s" re-renders only that field and the result', async (label, text, figure) => {
+])('a keystroke in "%s" re-renders only that input and the result', async (label, text, figure) => {
   await openRaiseTest();
   await fillField('Income with raise', '5600');
   jest.clearAllMocks();
@@ -30,7 +34,10 @@ test.each([
   await advanceTimers();
 
   expect(screen.getByLabelText(figure)).toBeVisible();
-  expect(jest.mocked(TextField).mock.calls.map(([props]) => props.label)).toEqual([label]);
+  expect(jest.mocked(AppTextInput).mock.calls.map(([props]) => props['aria-label'])).toEqual([
+    label,
+  ]);
+  expect(InputBox).not.toHaveBeenCalled();
   expect(Touchable).not.toHaveBeenCalled();
   expect(FormScreen).not.toHaveBeenCalled();
 });

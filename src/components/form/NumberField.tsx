@@ -1,23 +1,15 @@
-import { memo, type ReactElement, useEffect } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import type { FieldProps } from '@/components/Field';
-import { TextField } from '@/components/TextField';
-import { useFontScale } from '@/hooks/useFontScale';
+import { Field, type FieldProps } from '@/components/Field';
+import { InputBox } from '@/components/InputBox';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useLayoutWidth } from '@/hooks/useLayoutWidth';
-import { useNumberField } from '@/hooks/useNumberField';
-import { useAreAmountsHidden } from '@/store/preferencesStore';
-import { colors, fonts, spacing, typography } from '@/theme';
-import { estimateTextWidth } from '@/utils/estimateTextWidth';
-import { HIDDEN_AMOUNT } from '@/utils/formatter';
+import type { FocusState } from '@/hooks/useNumberField';
+import { colors, spacing } from '@/theme';
 
-/** The decimal keypad has no minus key. */
-const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-/** Fits the longest valid amount in the narrowest field. Longer text scrolls. */
-const MIN_FONT_SIZE = 8;
-const CARET_WIDTH = 3;
+import { NumberInput, type NumberInputOptions } from './NumberInput';
+
 const TEXT_VARIANTS = { compact: 'button', regular: 'button', large: 'title' } as const;
 const LONG_SYMBOL_VARIANTS = {
   compact: 'caption',
@@ -27,22 +19,14 @@ const LONG_SYMBOL_VARIANTS = {
 
 export const lockedBoxStyle = { borderColor: colors.border, backgroundColor: colors.surface };
 
-export interface NumberFieldProps extends Omit<FieldProps, 'error'> {
-  name: string;
-  /** Makes the field an amount: it shows the symbol, and is masked while amounts are hidden. */
-  currency?: string;
+export interface NumberFieldProps extends Omit<FieldProps, 'error'>, NumberInputOptions {
   unit?: string;
-  placeholder?: string;
   size?: keyof typeof TEXT_VARIANTS;
-  isSigned?: boolean;
-  isLocked?: boolean;
-  /** Called for the user's edits only. */
-  onEdit?: (text: string) => void;
   /** Receives the error instead of the field showing it, where the field is too narrow for it. */
   onErrorChange?: (error: string | undefined) => void;
 }
 
-const CurrencyPrefix = memo(function CurrencyPrefix({
+function CurrencyPrefix({
   currency,
   size,
   isLocked,
@@ -59,78 +43,64 @@ const CurrencyPrefix = memo(function CurrencyPrefix({
       {symbol}
     </AppText>
   );
-});
+}
 
-/** A numeric field of the surrounding LiveFormProvider. Its text shrinks to fit. */
+/** A numeric field of the surrounding LiveFormProvider. */
 export function NumberField({
-  name,
-  currency,
+  label,
+  isLabelHidden,
+  hint,
+  hintIcon,
   unit,
-  placeholder,
   size = 'regular',
-  isSigned = false,
-  isLocked = false,
-  onEdit,
   onErrorChange,
-  ...fieldProps
+  ...inputOptions
 }: NumberFieldProps): ReactElement {
-  const field = useNumberField(name, currency);
-  const isHidden = useAreAmountsHidden() && currency !== undefined;
-  // `secureTextEntry` would offer the amount to password managers, so the placeholder masks it.
-  const isMasked = isHidden && !field.isFocused && field.text !== '';
-
-  const variant = TEXT_VARIANTS[size];
-  const { width, onLayout } = useLayoutWidth(Infinity);
-  const fontScale = useFontScale(variant);
-  const fittedFontSize = Math.max(
-    MIN_FONT_SIZE,
-    Math.floor((width - CARET_WIDTH) / estimateTextWidth(field.text, 1)),
-  );
-  const fontSize = Math.min(typography[variant].fontSize * fontScale, fittedFontSize);
-
-  // A message can quote the amount.
-  const error = isMasked && field.error !== undefined ? 'Check this amount.' : field.error;
+  const { currency, isLocked = false } = inputOptions;
+  const inputRef = useRef<TextInput>(null);
+  const [focusState, setFocusState] = useState<FocusState>('untouched');
+  const [error, setError] = useState<string>();
   useEffect(() => onErrorChange?.(error), [error, onErrorChange]);
 
-  function editText(text: string): void {
-    field.changeText(text);
-    onEdit?.(text);
-  }
+  const box = (
+    <InputBox
+      inputRef={inputRef}
+      isInvalid={error !== undefined}
+      isFocused={focusState === 'focused'}
+      style={[styles[size], isLocked && lockedBoxStyle]}
+    >
+      {currency !== undefined && (
+        <CurrencyPrefix currency={currency} size={size} isLocked={isLocked} />
+      )}
+      <NumberInput
+        {...inputOptions}
+        inputRef={inputRef}
+        label={label}
+        accessibilityHint={[unit, hint].filter(Boolean).join('. ')}
+        variant={TEXT_VARIANTS[size]}
+        focusState={focusState}
+        onFocusStateChange={setFocusState}
+        onErrorChange={setError}
+      />
+      {unit !== undefined && (
+        <AppText aria-hidden variant="small" color="textMuted" maxFontSizeMultiplier={1.4}>
+          {unit}
+        </AppText>
+      )}
+    </InputBox>
+  );
+  if (isLabelHidden && onErrorChange) return box;
 
   return (
-    <TextField
-      {...fieldProps}
-      value={isMasked ? '' : field.text}
-      placeholder={isMasked ? HIDDEN_AMOUNT : placeholder}
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      hintIcon={hintIcon}
       error={onErrorChange ? undefined : error}
-      isInvalid={error !== undefined}
-      accessibilityHint={error ?? [unit, fieldProps.hint].filter(Boolean).join('. ')}
-      editable={!isLocked}
-      keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
-      autoComplete="off"
-      autoCorrect={false}
-      // While this is true, Android also selects all text at the next layout, in mid-typing.
-      selectTextOnFocus={!field.isFocused}
-      allowFontScaling={false}
-      onChangeText={editText}
-      onFocus={field.handleFocus}
-      onBlur={field.handleBlur}
-      onLayout={onLayout}
-      prefix={
-        currency !== undefined && (
-          <CurrencyPrefix currency={currency} size={size} isLocked={isLocked} />
-        )
-      }
-      suffix={
-        unit !== undefined && (
-          <AppText aria-hidden variant="small" color="textMuted" maxFontSizeMultiplier={1.4}>
-            {unit}
-          </AppText>
-        )
-      }
-      boxStyle={[styles[size], isLocked && lockedBoxStyle]}
-      style={[styles.input, isLocked && styles.lockedInput, { fontSize }]}
-    />
+    >
+      {box}
+    </Field>
   );
 }
 
@@ -138,6 +108,4 @@ const styles = StyleSheet.create({
   compact: { gap: 3, paddingLeft: spacing.medium, paddingRight: spacing.small },
   regular: { gap: spacing.extraSmall, paddingHorizontal: spacing.medium },
   large: { minHeight: 68 },
-  input: { fontFamily: fonts.semibold, fontVariant: ['tabular-nums'] },
-  lockedInput: { color: colors.textMuted },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { calculateOfferResult } from '@/calculations/offer';
-import { SummaryBar, SummaryFigure } from '@/components/decision/SummaryBar';
+import { SummaryBar, type SummaryFigure } from '@/components/decision/SummaryBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type ParseResultStore, useParsedValues } from '@/hooks/useLiveForm';
@@ -9,7 +9,10 @@ import { getChangeColor } from '@/text/change';
 import { formatEstimatedChange } from '@/text/estimateDirection';
 import { summarizeOffer } from '@/text/offer';
 import type { Baseline } from '@/types/baseline';
+import type { Estimate } from '@/types/estimate';
 import type { OfferTerms } from '@/types/offer';
+
+const LABELS = ['Money', 'Per hour', 'Time a year'];
 
 interface OfferSummaryBarProps {
   form: ParseResultStore<OfferTerms>;
@@ -22,23 +25,14 @@ export function OfferSummaryBar({ form, baseline }: OfferSummaryBarProps): React
   const result = terms ? calculateOfferResult(terms, baseline) : undefined;
   useAnnouncement(result && summarizeOffer(result, baseline.currency, formatter));
 
-  return (
-    <SummaryBar>
-      <SummaryFigure
-        label="Money"
-        value={result && formatEstimatedChange(result.relativeMoneyChange, formatter)}
-        color={result && getChangeColor(result.relativeMoneyChange)}
-      />
-      <SummaryFigure
-        label="Per hour"
-        value={result && formatEstimatedChange(result.lifeHourChange, formatter)}
-        color={result && getChangeColor(result.lifeHourChange)}
-      />
-      <SummaryFigure
-        label="Time a year"
-        value={result && formatter.formatHoursChange(result.annualHoursChange)}
-        color={result && 'textPrimary'}
-      />
-    </SummaryBar>
-  );
+  function createChangeFigure(change: Estimate): SummaryFigure {
+    return { text: formatEstimatedChange(change, formatter), color: getChangeColor(change) };
+  }
+
+  const figures: SummaryFigure[] | undefined = result && [
+    createChangeFigure(result.relativeMoneyChange),
+    createChangeFigure(result.lifeHourChange),
+    { text: formatter.formatHoursChange(result.annualHoursChange), color: 'textPrimary' },
+  ];
+  return <SummaryBar labels={LABELS} figures={figures} />;
 }

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { calculateRaiseResult, createRaiseInput } from '@/calculations/raise';
-import { SummaryBar, SummaryFigure } from '@/components/decision/SummaryBar';
+import { SummaryBar, type SummaryFigure } from '@/components/decision/SummaryBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type ParseResultStore, useParsedValues } from '@/hooks/useLiveForm';
 import { getChangeColor } from '@/text/change';
 import { describeRaiseVerdict } from '@/text/raiseResult';
 import type { RaiseTerms } from '@/types/decision';
+
+const LABELS = ['Headline', 'Real Raise', 'Per hour', 'Time a year'];
 
 export function RaiseSummaryBar({ form }: { form: ParseResultStore<RaiseTerms> }): ReactElement {
   const { formatPercentChange, formatHoursChange } = useFormatter();
@@ -18,28 +20,15 @@ export function RaiseSummaryBar({ form }: { form: ParseResultStore<RaiseTerms> }
       `${describeRaiseVerdict(result)}. Real Raise ${formatPercentChange(result.realRaise)}.`,
   );
 
-  return (
-    <SummaryBar>
-      <SummaryFigure
-        label="Headline"
-        value={result && formatPercentChange(result.headlineRaise)}
-        color={result && 'accent'}
-      />
-      <SummaryFigure
-        label="Real Raise"
-        value={result && formatPercentChange(result.realRaise)}
-        color={result && getChangeColor(result.realRaise)}
-      />
-      <SummaryFigure
-        label="Per hour"
-        value={result && formatPercentChange(result.realLifeHourChange)}
-        color={result && getChangeColor(result.realLifeHourChange)}
-      />
-      <SummaryFigure
-        label="Time a year"
-        value={result && formatHoursChange(result.annualHoursChange)}
-        color={result && 'textPrimary'}
-      />
-    </SummaryBar>
-  );
+  function createChangeFigure(change: number): SummaryFigure {
+    return { text: formatPercentChange(change), color: getChangeColor(change) };
+  }
+
+  const figures: SummaryFigure[] | undefined = result && [
+    { text: formatPercentChange(result.headlineRaise), color: 'accent' },
+    createChangeFigure(result.realRaise),
+    createChangeFigure(result.realLifeHourChange),
+    { text: formatHoursChange(result.annualHoursChange), color: 'textPrimary' },
+  ];
+  return <SummaryBar labels={LABELS} figures={figures} />;
 }
