@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppHeader } from '@/components/AppHeader';
-import { screenStyles } from '@/components/Screen';
 import { TabBarItem } from '@/components/TabBarItem';
 import { useRecordOpenRoom } from '@/hooks/twin/useRecordOpenRoom';
 import { useTwinBadgeCount } from '@/hooks/twin/useTwinBadgeCount';
@@ -67,7 +66,7 @@ export function TabNavigator(): ReactElement {
   useRecordOpenRoom();
 
   return (
-    <View style={screenStyles.screen}>
+    <>
       <AppHeader />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
@@ -77,7 +76,7 @@ export function TabNavigator(): ReactElement {
           <Tab.Screen key={name} name={name} component={component} />
         ))}
       </Tab.Navigator>
-    </View>
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { screenStyles } from './Screen';
 
@@ -56,10 +56,13 @@ export function FormScreen({ header, hero, children }: FormScreenProps): ReactEl
         extraKeyboardSpace={TOOLBAR_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={[screenStyles.scrollArea, { paddingBottom: insets.bottom }]}
+        contentContainerStyle={[
+          screenStyles.content,
+          { paddingBottom: insets.bottom + spacing.sectionGap },
+        ]}
       >
-        {hero}
-        <View style={screenStyles.content}>{children}</View>
+        {hero && <View style={styles.hero}>{hero}</View>}
+        {children}
       </KeyboardAwareScrollView>
       <FormToolbar />
     </View>
@@ -67,5 +70,6 @@ export function FormScreen({ header, hero, children }: FormScreenProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  hero: { marginTop: -spacing.cardPadding, marginHorizontal: -spacing.screenPadding },
   toolbarLayer: { pointerEvents: 'box-none', overflow: 'hidden' },
 });

@@ -27,15 +27,13 @@ export function JobRow({ heading, children }: JobRowProps): ReactElement {
   const { isStacked } = use(ComparisonContext);
 
   return (
-    <View style={isStacked ? styles.stackedRow : styles.row}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       {(heading || !isStacked) && (
         <View style={isStacked ? styles.stackedHeading : styles.heading}>{heading}</View>
       )}
-      <View style={[styles.cells, !isStacked && styles.inlineCells]}>
-        {Children.map(children, (cell) => (
-          <View style={styles.cell}>{cell}</View>
-        ))}
-      </View>
+      {Children.map(children, (cell) => (
+        <View style={styles.cell}>{cell}</View>
+      ))}
     </View>
   );
 }
@@ -69,12 +67,10 @@ export function RowHeading({ label, caption, isAction = false }: RowHeadingProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  stackedRow: { gap: spacing.extraSmall },
-  heading: { flex: 1 },
-  stackedHeading: { marginTop: spacing.extraSmall },
-  cells: { flexDirection: 'row', gap: spacing.small },
-  inlineCells: { flex: 2.6 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.small },
+  stackedRow: { flexWrap: 'wrap', rowGap: spacing.extraSmall },
+  heading: { width: '27%' },
+  stackedHeading: { width: '100%', marginTop: spacing.extraSmall },
   cell: { flex: 1 },
   inlineHeading: {
     flexDirection: 'row',
