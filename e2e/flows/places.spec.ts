@@ -67,6 +67,7 @@ test('the Atlas scrolls from a search result to its last place', async ({ page }
   await openApp(page, { profile: buildProfile() });
   await openTab(page, 'Atlas');
   await getPlaceSearchField(page).fill('united');
+  await getButton(page, 'Show the full list').click();
 
   await getButton(page, /^Boston/).hover();
   await expect(async () => {

@@ -18,6 +18,16 @@ test('the list', async ({ page }) => {
   await captureScreen(page, 'atlas-no-results');
 });
 
+test('a search', async ({ page }) => {
+  await openApp(page, { profile: buildProfile() });
+  await openTab(page, 'Atlas');
+  await getPlaceSearchField(page).fill('united');
+  await captureScreen(page, 'atlas-typing');
+
+  await getPlaceSearchField(page).fill('japan');
+  await captureScreen(page, 'atlas-few-results');
+});
+
 test('a place with a profile', async ({ page }) => {
   await openApp(page, { profile: buildProfile() });
   await openPlace(page, 'Tokyo');

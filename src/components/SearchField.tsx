@@ -1,50 +1,94 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ComponentProps, type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type StyleProp, StyleSheet, type TextInput, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 
-import { fonts, spacing } from '@/theme';
+import type { SearchQueryStore } from '@/hooks/useSearchQueryStore';
+import { fonts, sizes, spacing } from '@/theme';
 
+import { AppTextInput } from './AppTextInput';
+import { HideableView } from './HideableView';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { InputBox } from './InputBox';
 
-interface SearchFieldProps {
-  /** The placeholder and the screen-reader label. */
-  label: string;
-  value: string;
-  onChangeText: (text: string) => void;
+interface QueryProps {
+  queryStore: SearchQueryStore;
 }
 
-const ClearButton = memo(function ClearButton({
-  onChangeText,
-}: Pick<SearchFieldProps, 'onChangeText'>): ReactElement {
+function QueryInput({
+  queryStore,
+  clearButton,
+  ...inputProps
+}: QueryProps & ComponentProps<typeof AppTextInput> & { clearButton: ReactNode }): ReactElement {
+  const query = useStore(queryStore);
   return (
-    <IconButton icon={X} iconSize={18} label="Clear search" onPress={() => onChangeText('')} />
+    <>
+      <AppTextInput
+        {...inputProps}
+        role="searchbox"
+        value={query}
+        onChangeText={(text) => queryStore.setState(text)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, query !== '' && styles.filledInput]}
+      />
+      <HideableView isHidden={query === ''} style={styles.clearButton}>
+        {clearButton}
+      </HideableView>
+    </>
   );
-});
+}
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+interface SearchFieldProps extends QueryProps {
+  /** The placeholder and the screen-reader label. */
+  label: string;
+  onFocusChange?: (isFocused: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({
+  label,
+  queryStore,
+  onFocusChange,
+  style,
+}: SearchFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
-    <TextField
-      role="searchbox"
-      label={label}
-      isLabelHidden
-      placeholder={label}
-      value={value}
-      onChangeText={onChangeText}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      prefix={<Icon icon={Search} color="textMuted" />}
-      suffix={value !== '' && <ClearButton onChangeText={onChangeText} />}
-      boxStyle={styles.box}
-      style={styles.input}
-    />
+    <InputBox inputRef={inputRef} isFocused={isFocused} style={[styles.box, style]}>
+      <Icon icon={Search} color="textMuted" />
+      <QueryInput
+        ref={inputRef}
+        queryStore={queryStore}
+        aria-label={label}
+        placeholder={label}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
+        clearButton={
+          <IconButton
+            icon={X}
+            iconSize={18}
+            label="Clear search"
+            onPress={() => queryStore.setState('')}
+          />
+        }
+      />
+    </InputBox>
   );
 }
 
 const styles = StyleSheet.create({
   box: { gap: 10, paddingRight: spacing.extraSmall },
   input: { fontFamily: fonts.regular },
+  filledInput: { marginRight: sizes.touchTarget },
+  clearButton: { position: 'absolute', right: spacing.extraSmall },
 });

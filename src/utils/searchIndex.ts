@@ -14,14 +14,44 @@ function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** Returns 0 for the best match, larger numbers for weaker ones, and null for no match. */
-function getMatchRank(terms: string[], query: string): number | null {
-  if (terms.includes(query)) return 0;
-  if (terms[0]?.startsWith(query)) return 1;
-  const text = ` ${terms.join(' ')}`;
-  if (query.split(' ').every((word) => text.includes(` ${word}`))) return 2;
-  const unspacedQuery = query.replace(/ /g, '');
-  return terms.some((term) => term.replace(/ /g, '').includes(unspacedQuery)) ? 3 : null;
+interface IndexEntry<Item> {
+  item: Item;
+  /** The name comes first. */
+  terms: string[];
+  /** Every term, with a space before each word. */
+  spacedText: string;
+  /** Every term without its own spaces, with a space between two terms. */
+  unspacedText: string;
+}
+
+function removeSpaces(text: string): string {
+  return text.replace(/ /g, '');
+}
+
+function createIndexEntry<Item>(item: Item, terms: string[]): IndexEntry<Item> {
+  return {
+    item,
+    terms,
+    spacedText: ` ${terms.join(' ')}`,
+    unspacedText: terms.map(removeSpaces).join(' '),
+  };
+}
+
+function findMatches<Item>(entries: IndexEntry<Item>[], query: string): Item[] {
+  const wordPrefixes = query.split(' ').map((word) => ` ${word}`);
+  const unspacedQuery = removeSpaces(query);
+  const exactMatches: Item[] = [];
+  const nameMatches: Item[] = [];
+  const wordMatches: Item[] = [];
+  const substringMatches: Item[] = [];
+
+  for (const { item, terms, spacedText, unspacedText } of entries) {
+    if (terms.includes(query)) exactMatches.push(item);
+    else if (terms[0]?.startsWith(query)) nameMatches.push(item);
+    else if (wordPrefixes.every((prefix) => spacedText.includes(prefix))) wordMatches.push(item);
+    else if (unspacedText.includes(unspacedQuery)) substringMatches.push(item);
+  }
+  return [...exactMatches, ...nameMatches, ...wordMatches, ...substringMatches];
 }
 
 /**
@@ -32,16 +62,8 @@ export function createSearchIndex<Item>(
   items: readonly Item[],
   getTerms: (item: Item) => string[],
 ): (query: string) => Item[] {
-  const entries = items.map((item) => ({ item, terms: getTerms(item).map(normalizeSearchText) }));
-
-  return (query) => {
-    const normalizedQuery = normalizeSearchText(query);
-    return entries
-      .flatMap(({ item, terms }) => {
-        const rank = getMatchRank(terms, normalizedQuery);
-        return rank === null ? [] : { item, rank };
-      })
-      .sort((first, second) => first.rank - second.rank)
-      .map(({ item }) => item);
-  };
+  const entries = items.map((item) =>
+    createIndexEntry(item, getTerms(item).map(normalizeSearchText)),
+  );
+  return (query) => findMatches(entries, normalizeSearchText(query));
 }

@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+
+import { searchPlaces } from '@/data/places';
 
 import { expectAccessibleControls, getAnnouncements } from '../support/accessibility';
 import { buildProfile } from '../support/factories';
-import { fillField, openTab, pressControl, renderApp } from '../support/renderApp';
+import { advanceTimers, fillField, openTab, pressControl, renderApp } from '../support/renderApp';
 
 const SEARCH_LABEL = 'Search a place or country';
 
@@ -65,4 +68,67 @@ test('offers to remove a filter that hides every match', async () => {
   await pressControl('Remove the filter');
 
   expect(listRowLabels()).toEqual(['Munich, Germany, assumptions only']);
+});
+
+describe('while the search field has focus', () => {
+  async function typeQuery(query: string) {
+    fireEvent(screen.getByLabelText(SEARCH_LABEL), 'focus');
+    fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), query);
+    await advanceTimers();
+  }
+
+  test('lists the five best matches and offers the rest', async () => {
+    await typeQuery('united');
+
+    expect(listRowLabels()).toHaveLength(5);
+    expect(screen.getByRole('button', { name: 'Show the full list' })).toBeVisible();
+  });
+
+  test('lists only the matches when there are fewer than five', async () => {
+    await typeQuery('japan');
+
+    expect(listRowLabels()).toEqual(['Osaka, Japan, assumptions only', 'Tokyo, Japan, profile']);
+  });
+
+  test('does not offer the full list when it has exactly five places', async () => {
+    await pressControl('Oceania', 'radio');
+    await typeQuery('');
+
+    expect(screen.queryByRole('button', { name: 'Show the full list' })).toBeNull();
+  });
+
+  test('announces the number of all matches, not of the listed ones', async () => {
+    await typeQuery('united');
+
+    expect(getAnnouncements()).toContain(`${searchPlaces('united').length} places found`);
+  });
+
+  test('leaving the field appends the remaining matches in order', async () => {
+    await typeQuery('united states');
+
+    fireEvent(screen.getByLabelText(SEARCH_LABEL), 'blur');
+    await advanceTimers();
+
+    expect(listRowLabels().map((label) => label.split(',')[0])).toEqual(
+      searchPlaces('united states').map(({ name }) => name),
+    );
+  });
+
+  test('dragging the list dismisses the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await typeQuery('united');
+
+    fireEvent(screen.getByRole('button', { name: /^Boston/ }), 'scrollBeginDrag');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('"Clear search" empties the field and then hides', async () => {
+    await typeQuery('japan');
+
+    await pressControl('Clear search');
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+    expect(screen.queryByRole('button', { name: 'Clear search' })).toBeNull();
+  });
 });

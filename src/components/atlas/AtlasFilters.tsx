@@ -1,12 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { spacing } from '@/theme';
-import { type Place, type Region, REGIONS } from '@/types/place';
+import { REGIONS } from '@/types/place';
 import type { SelectOption } from '@/types/selectOption';
 
-export type AtlasFilter = 'all' | 'profile' | Region;
+import type { AtlasFilter } from './atlasSearch';
 
 const FILTER_OPTIONS: SelectOption<AtlasFilter>[] = [
   { value: 'all', label: 'All' },
@@ -14,20 +14,12 @@ const FILTER_OPTIONS: SelectOption<AtlasFilter>[] = [
   ...REGIONS.map((region) => ({ value: region, label: region })),
 ];
 
-export function matchesFilter(place: Place, filter: AtlasFilter): boolean {
-  if (filter === 'all') return true;
-  return filter === 'profile' ? place.profile !== null : place.country.region === filter;
-}
-
 interface AtlasFiltersProps {
   filter: AtlasFilter;
   onChange: (filter: AtlasFilter) => void;
 }
 
-export const AtlasFilters = memo(function AtlasFilters({
-  filter,
-  onChange,
-}: AtlasFiltersProps): ReactElement {
+export function AtlasFilters({ filter, onChange }: AtlasFiltersProps): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -48,7 +40,7 @@ export const AtlasFilters = memo(function AtlasFilters({
       ))}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scrollArea: { flexGrow: 0, flexShrink: 0 },

@@ -12,21 +12,29 @@ interface CountrySealProps {
   isLit: boolean;
 }
 
-/** A country code inside a small dial. Borders draw it, because an SVG in each row mounts slowly. */
-export const CountrySeal = memo(function CountrySeal({
-  iso3,
-  isLit,
-}: CountrySealProps): ReactElement {
+/** Borders draw it, because an SVG in each row mounts slowly. */
+const SealDial = memo(function SealDial({ isLit }: Pick<CountrySealProps, 'isLit'>): ReactElement {
   return (
     <View style={[styles.ring, isLit && styles.litRing]}>
-      <View style={[styles.face, isLit && styles.litFace]}>
-        <Text allowFontScaling={false} style={[styles.code, isLit && styles.litCode]}>
-          {iso3}
-        </Text>
-      </View>
+      <View style={[styles.face, isLit && styles.litFace]} />
     </View>
   );
 });
+
+/**
+ * A country code over a small dial, for the start of a row that centers its items. The two are
+ * siblings, so that a new code does not re-render the dial.
+ */
+export function CountrySeal({ iso3, isLit }: CountrySealProps): ReactElement {
+  return (
+    <>
+      <SealDial isLit={isLit} />
+      <Text allowFontScaling={false} style={[styles.code, isLit && styles.litCode]}>
+        {iso3}
+      </Text>
+    </>
+  );
+}
 
 const circle = {
   alignItems: 'center',
@@ -54,6 +62,9 @@ const styles = StyleSheet.create({
   },
   litFace: { borderColor: colors.accent, backgroundColor: tones.accent.fill },
   code: {
+    position: 'absolute',
+    width: RING_SIZE,
+    textAlign: 'center',
     fontFamily: fonts.semibold,
     fontSize: typography.overline.fontSize,
     color: colors.textSecondary,

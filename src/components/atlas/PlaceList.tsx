@@ -1,65 +1,38 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import {
-  FlatList,
-  Keyboard,
-  type ListRenderItemInfo,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Footnote } from '@/components/Footnote';
 import { useProfile } from '@/store/profileStore';
 import { spacing } from '@/theme';
 import type { Place } from '@/types/place';
 
+import { type AtlasSearch, findPlaces } from './atlasSearch';
 import { PlaceRow } from './PlaceRow';
+import { TOP_MATCH_COUNT, TopMatches } from './TopMatches';
 
 /** The narrowest screen, at the default text size, with room for a name beside its badge. */
 const MIN_SINGLE_LINE_WIDTH = 350;
+/** In screen heights. */
+const WINDOW_SIZE = 7;
 
-const INITIAL_ROW_COUNT = 8;
-/** In screen heights. Until the user scrolls, only the rows in view render, so a search has few to update. */
-const WINDOW_SIZES = { searching: 1, browsing: 7 };
-
-const listHeader = (
-  <Footnote icon={Info} align="left">
-    Being listed does not mean verified data exists.
-  </Footnote>
-);
-
-/** Rows hold no state, so with index keys a search updates them instead of mounting new ones. */
-function getRowKey(_place: Place, index: number): string {
-  return String(index);
-}
-
-interface PlaceListProps {
-  /** A new array scrolls the list back to its start. */
-  places: Place[];
-  emptyState: ReactElement;
-}
-
-export function PlaceList({ places, emptyState }: PlaceListProps): ReactElement {
+/** Lists every match. While the user types, it omits the rows that the keyboard would cover. */
+export function PlaceList({ search }: { search: AtlasSearch }): ReactElement {
+  const { queryStore, filter, isTyping } = search;
   const navigation = useNavigation();
   const { homePlaceId } = useProfile();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const { width, height, fontScale } = useWindowDimensions();
+  const finishedQuery = useStore(queryStore, (query) => (isTyping ? null : query));
+  const remainingPlaces =
+    finishedQuery === null ? [] : findPlaces(finishedQuery, filter).slice(TOP_MATCH_COUNT);
 
-  const [browsedPlaces, setBrowsedPlaces] = useState<Place[] | null>(null);
-  const isScrolled = useRef(false);
   const listRef = useRef<FlatList<Place>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
-    if (isScrolled.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [places]);
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    isScrolled.current = nativeEvent.contentOffset.y > 0;
-    if (isScrolled.current) setBrowsedPlaces(places);
-  }
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [finishedQuery, filter]);
 
   const openPlace = useCallback(
     (placeId: string) => {
@@ -68,39 +41,39 @@ export function PlaceList({ places, emptyState }: PlaceListProps): ReactElement 
     },
     [navigation],
   );
+  const rowProps = {
+    homePlaceId,
+    isStacked: width / fontScale < MIN_SINGLE_LINE_WIDTH,
+    onPress: openPlace,
+  };
 
-  const renderRow = useCallback(
-    ({ item }: ListRenderItemInfo<Place>) => (
-      <PlaceRow
-        place={item}
-        isHome={item.id === homePlaceId}
-        isStacked={isStacked}
-        onPress={openPlace}
-      />
-    ),
-    [homePlaceId, isStacked, openPlace],
+  const header = (
+    <>
+      <View style={styles.footnote}>
+        <Footnote icon={Info} align="left">
+          Being listed does not mean verified data exists.
+        </Footnote>
+      </View>
+      <TopMatches search={search} rowProps={rowProps} />
+    </>
   );
 
   return (
     <FlatList
       ref={listRef}
-      data={places}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      ListHeaderComponent={listHeader}
-      ListHeaderComponentStyle={styles.listHeader}
-      ListEmptyComponent={emptyState}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={places === browsedPlaces ? WINDOW_SIZES.browsing : WINDOW_SIZES.searching}
-      onScroll={handleScroll}
+      data={remainingPlaces}
+      renderItem={({ item }) => <PlaceRow {...rowProps} place={item} />}
+      ListHeaderComponent={header}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      // Android reports a drag only for content that is taller than the list.
+      contentContainerStyle={[styles.content, isTyping && { minHeight: height }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screenPadding, paddingBottom: spacing.sectionGap },
-  listHeader: { paddingTop: spacing.extraSmall, paddingBottom: spacing.medium },
+  footnote: { paddingTop: spacing.extraSmall, paddingBottom: spacing.medium },
 });

@@ -1,49 +1,59 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { PlaceBadge } from '@/components/place/PlaceBadge';
 import { describeCoverage, describePlace } from '@/text/place';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, fonts, sizes, spacing, typography } from '@/theme';
 import type { Place } from '@/types/place';
 
 import { CountrySeal } from './CountrySeal';
 
-interface PlaceRowProps {
-  place: Place;
-  isHome: boolean;
+export interface SharedRowProps {
+  homePlaceId: string;
   /** Moves the badge below the name, where one line has no room for both. */
   isStacked: boolean;
   onPress: (placeId: string) => void;
+}
+
+interface PlaceRowProps extends SharedRowProps {
+  place: Place;
+  isHidden?: boolean;
 }
 
 const Chevron = memo(function Chevron(): ReactElement {
   return <View style={styles.chevron} />;
 });
 
-/** A search renders many rows on each keystroke, so a row has no SVG and no animated Touchable. */
+/** Scrolling mounts many rows, so a row has no SVG and no animated Touchable. */
 export const PlaceRow = memo(function PlaceRow({
   place,
-  isHome,
+  homePlaceId,
   isStacked,
+  isHidden = false,
   onPress,
 }: PlaceRowProps): ReactElement {
+  const isHome = place.id === homePlaceId;
+  const nameAndBadge = (
+    <>
+      <AppText variant="small" color="textMuted" style={[styles.text, !isStacked && styles.column]}>
+        <Text style={styles.name}>{place.name}</Text>
+        {`\n${place.country.name}${isHome ? ' · Home' : ''}`}
+      </AppText>
+      <PlaceBadge place={place} />
+    </>
+  );
+
   return (
     <Pressable
       role="button"
       aria-label={`${describePlace(place)}, ${describeCoverage(place)}${isHome ? ', home' : ''}`}
+      aria-hidden={isHidden}
       onPress={() => onPress(place.id)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed, isHidden && styles.hidden]}
     >
       <CountrySeal iso3={place.country.iso3} isLit={place.profile !== null} />
-      <View style={styles.text}>
-        <AppText weight="semibold">{place.name}</AppText>
-        <AppText variant="small" color="textMuted">
-          {isHome ? `${place.country.name} · Home` : place.country.name}
-        </AppText>
-        {isStacked && <PlaceBadge place={place} />}
-      </View>
-      {!isStacked && <PlaceBadge place={place} />}
+      {isStacked ? <View style={[styles.column, styles.stack]}>{nameAndBadge}</View> : nameAndBadge}
       <Chevron />
     </Pressable>
   );
@@ -69,5 +79,13 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
   pressed: { opacity: 0.6 },
-  text: { flex: 1, alignItems: 'flex-start', marginLeft: 6 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  column: { flex: 1, marginLeft: 6 },
+  stack: { alignItems: 'flex-start' },
+  text: { lineHeight: 21 },
+  name: {
+    fontFamily: fonts.semibold,
+    fontSize: typography.body.fontSize,
+    color: colors.textPrimary,
+  },
 });

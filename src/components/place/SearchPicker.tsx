@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Footnote } from '@/components/Footnote';
 import { PickerSheet } from '@/components/PickerSheet';
 import { SearchField } from '@/components/SearchField';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSearchQueryStore } from '@/hooks/useSearchQueryStore';
 import type { SelectOption } from '@/types/selectOption';
 
 export type TriggerRenderer = (openPicker: () => void) => ReactElement;
@@ -30,13 +32,14 @@ export function SearchPicker({
   renderTrigger,
 }: SearchPickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const [query, setQuery] = useState('');
+  const queryStore = useSearchQueryStore();
+  const query = useStore(queryStore);
   const options = searchOptions(query);
   useAnnouncement(options.length === 0 ? noResultsMessage : null);
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setQuery('');
+    queryStore.setState('');
     setIsOpen(true);
   }
 
@@ -51,7 +54,7 @@ export function SearchPicker({
         onChange={onChange}
         onClose={() => setIsOpen(false)}
       >
-        <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
+        <SearchField label={searchLabel} queryStore={queryStore} />
         {options.length === 0 && <Footnote align="left">{noResultsMessage}</Footnote>}
       </PickerSheet>
     </>

@@ -1,0 +1,23 @@
+import { searchPlaces } from '@/data/places';
+import type { SearchQueryStore } from '@/hooks/useSearchQueryStore';
+import type { Place, Region } from '@/types/place';
+
+export type AtlasFilter = 'all' | 'profile' | Region;
+
+export interface AtlasSearch {
+  queryStore: SearchQueryStore;
+  filter: AtlasFilter;
+  setFilter: (filter: AtlasFilter) => void;
+  /** True while the search field has focus. */
+  isTyping: boolean;
+}
+
+function matchesFilter(place: Place, filter: AtlasFilter): boolean {
+  if (filter === 'all') return true;
+  return filter === 'profile' ? place.profile !== null : place.country.region === filter;
+}
+
+/** Lists the places that match both `query` and `filter`, best match first. */
+export function findPlaces(query: string, filter: AtlasFilter): Place[] {
+  return searchPlaces(query).filter((place) => matchesFilter(place, filter));
+}

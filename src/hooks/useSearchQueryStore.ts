@@ -1,0 +1,10 @@
+import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+export type SearchQueryStore = StoreApi<string>;
+
+/** Holds the text of a SearchField. A keystroke re-renders its subscribers, but not the caller. */
+export function useSearchQueryStore(): SearchQueryStore {
+  const [queryStore] = useState(() => createStore(() => ''));
+  return queryStore;
+}
