@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { type ReactElement, useMemo } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../app/App';
 import { BrowserFrame } from './browser/BrowserFrame';
@@ -8,6 +9,9 @@ import { createDevServices } from './createDevServices';
 import { useDevSettings } from './devSettings';
 import { getTestApiPort } from './getApiUrl';
 import { DevPanel } from './panel/DevPanel';
+
+// A phone detaches inactive tabs by default. Without this call, a browser keeps drawing them.
+enableScreens();
 
 function DevRoot(): ReactElement {
   const apiMode = useDevSettings((settings) => settings.apiMode);
