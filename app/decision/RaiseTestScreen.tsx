@@ -1,5 +1,5 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { countCorrectionDaysLeft } from '@/calculations/correctionPeriod';
@@ -57,7 +57,7 @@ export function RaiseTestScreen({ route }: ScreenProps<'RaiseTest'>): ReactEleme
           formatTerms={(terms) => formatRaiseValues(terms, { locale, currency })}
         />
         {correctionDaysLeft !== null && (
-          <Footnote icon={isTodayLocked ? Lock : Clock} color="textSecondary" align="left">
+          <Footnote icon={isTodayLocked ? Lock : LockOpen} color="textSecondary" align="left">
             {describeCorrectionPeriod(correctionDaysLeft)}
           </Footnote>
         )}

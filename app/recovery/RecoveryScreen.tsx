@@ -1,7 +1,7 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import Eraser from 'lucide-react-native/icons/eraser';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -14,12 +14,12 @@ import { FailureLayout } from './FailureLayout';
 
 const EXPLANATIONS = {
   unreadable: {
-    icon: TriangleAlert,
+    icon: DatabaseZap,
     title: 'Your saved data could not be read',
     message: 'Part of it seems to be damaged. Try again, or restart your phone first.',
   },
   newer: {
-    icon: Smartphone,
+    icon: CircleArrowUp,
     title: 'Update Wagedial to open your data',
     message: 'It was saved by a newer version of the app. Install the latest one from the store.',
   },

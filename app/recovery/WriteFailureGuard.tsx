@@ -1,5 +1,5 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,7 @@ function WriteFailureScreen(): ReactElement {
 
   return (
     <FailureLayout
-      icon={TriangleAlert}
+      icon={HardDrive}
       title="Your change is not saved yet"
       message="This phone may be out of storage. Free some space, then try again."
     >

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { showToast } from './Toast';
 
 const APPEARANCE_BY_KIND = {
   offline: { tone: 'warning', icon: WifiOff },
-  limit: { tone: 'warning', icon: Clock },
+  limit: { tone: 'warning', icon: Hourglass },
   refusal: { tone: 'negative', icon: CircleAlert },
   failure: { tone: 'negative', icon: TriangleAlert },
 } as const;

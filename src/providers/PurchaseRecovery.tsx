@@ -1,4 +1,4 @@
-import Wallet from 'lucide-react-native/icons/wallet';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useEffect } from 'react';
 
 import { showToast } from '@/components/Toast';
@@ -18,7 +18,7 @@ export function PurchaseRecovery(): null {
     if (!hasDuplicate) return;
     showToast({
       tone: 'warning',
-      icon: Wallet,
+      icon: ReceiptText,
       title: 'You paid twice for one kit',
       message: 'Open Settings to ask the store for a refund.',
     });

@@ -1,7 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -25,8 +26,8 @@ const NOTICES = {
   rename: { icon: Pencil, title: 'Decision renamed' },
   duplicate: { icon: Copy, title: 'Copy added' },
   archive: { icon: Archive, title: 'Moved to Archived' },
-  unarchive: { icon: Archive, title: 'Back in your decisions' },
-  delete: { icon: Trash2, title: 'Decision deleted' },
+  unarchive: { icon: ArchiveRestore, title: 'Back in your decisions' },
+  delete: { icon: Trash, title: 'Decision deleted' },
 };
 
 interface DecisionActionsProps {
@@ -92,7 +93,7 @@ export function DecisionActions({
         {...modalProps}
         isVisible={visibleModal === 'delete'}
         isDestructive
-        icon={Trash2}
+        icon={Trash}
         title="Delete this decision?"
         message={`“${decision.name}” and its figures will be removed from this phone. This cannot be undone.`}
         confirmLabel="Delete"

@@ -1,8 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { Footnote } from '@/components/Footnote';
@@ -38,12 +39,12 @@ export function DecisionMenu({ decision, onSelect }: DecisionMenuProps): ReactEl
           onPress={() => onSelect('duplicate')}
         />
         {decision.isArchived ? (
-          <ListRow icon={Archive} label="Unarchive" onPress={() => onSelect('unarchive')} />
+          <ListRow icon={ArchiveRestore} label="Unarchive" onPress={() => onSelect('unarchive')} />
         ) : (
           <ListRow icon={Archive} label="Archive" onPress={() => onSelect('archive')} />
         )}
         {isDeletable && (
-          <ListRow icon={Trash2} label="Delete" isDestructive onPress={() => onSelect('delete')} />
+          <ListRow icon={Trash} label="Delete" isDestructive onPress={() => onSelect('delete')} />
         )}
       </RowGroup>
       {!isDeletable && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -78,7 +78,7 @@ export function DraftGuard<Edited extends Decision>({
       navigation.addListener('beforeRemove', () => {
         if (storeDraft() && savedTerms === null) {
           const message = 'You can finish it from Decide.';
-          showToast({ tone: 'info', icon: Pencil, title: 'Kept as a draft', message });
+          showToast({ tone: 'info', icon: FilePen, title: 'Kept as a draft', message });
         }
       }),
     [navigation, savedTerms],
@@ -100,7 +100,7 @@ export function DraftGuard<Edited extends Decision>({
         <Banner
           isAlert
           tone="info"
-          icon={Pencil}
+          icon={FilePen}
           title="You have unsaved changes"
           message="They are from your last visit. The saved decision stays as it was until you save."
         >

@@ -1,4 +1,4 @@
-import Wallet from 'lucide-react-native/icons/wallet';
+import Calculator from 'lucide-react-native/icons/calculator';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -37,7 +37,7 @@ export function TakeHomeButton({ jobName, currency }: TakeHomeButtonProps): Reac
     if (output === null) {
       showToast({
         tone: 'info',
-        icon: Wallet,
+        icon: Calculator,
         title: 'Finish your pay and hours first',
         message: 'The rate is the gap between pay before tax and take-home pay.',
       });
@@ -56,7 +56,7 @@ export function TakeHomeButton({ jobName, currency }: TakeHomeButtonProps): Reac
   return (
     <>
       <Touchable label={label} onPress={openSheet} style={styles.button}>
-        <Icon icon={Wallet} color="accent" size={18} />
+        <Icon icon={Calculator} color="accent" size={18} />
         <AppText variant="bodyCompact" weight="semibold" color="accent" style={styles.label}>
           {label}
         </AppText>

@@ -1,6 +1,6 @@
 import { useLocales } from 'expo-localization';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import FileText from 'lucide-react-native/icons/file-text';
+import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -63,6 +63,6 @@ export function ExportPdfButton({
   }
 
   return (
-    <Button label="Export PDF" icon={FileText} isLoading={isExporting} onPress={handlePress} />
+    <Button label="Export PDF" icon={FileDown} isLoading={isExporting} onPress={handlePress} />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -47,7 +47,7 @@ export const KitFigures = memo(function KitFigures({
       </Card>
       <RowCard>
         <ListRow
-          icon={Pencil}
+          icon={SlidersHorizontal}
           label="Edit the figures"
           caption="Got a counter-offer? Your notes stay."
           onPress={() => navigation.navigate('RaiseTest', { decisionId }, { pop: true })}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,7 +52,7 @@ export function ThresholdCard({ threshold }: { threshold: ThresholdText }): Reac
       <CardInset style={styles.details}>
         <RowGroup>
           {timeAlternatives !== null && <DetailRow icon={Clock} text={timeAlternatives} />}
-          <DetailRow icon={ShoppingBasket} text={afterInflation} />
+          <DetailRow icon={Tag} text={afterInflation} />
         </RowGroup>
       </CardInset>
     </Card>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -50,7 +50,7 @@ export function EmptyView(): ReactElement {
         )}
         <Button label="Add income" icon={Plus} onPress={() => navigation.navigate('Income')} />
       </EmptyState>
-      <Footnote icon={Lock}>Kept on this phone only.</Footnote>
+      <Footnote icon={LockKeyhole}>Kept on this phone only.</Footnote>
     </Screen>
   );
 }

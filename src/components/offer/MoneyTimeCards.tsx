@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -90,7 +90,7 @@ export function MoneyTimeCards({
         caption={relativePrice === 1 ? 'take-home a year' : 'take-home a year, at home prices'}
       />
       <ChangeCard
-        icon={Clock}
+        icon={Hourglass}
         title="Time"
         tone={TIME_TONES[getChangeDirection(annualHoursChange, 0)]}
         value={formatter.formatHoursChange(annualHoursChange)}

@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
@@ -77,7 +77,7 @@ function CollapsedFields({ taxRateField }: { taxRateField: ReactElement | null }
     <>
       <RowCard>
         <DisclosureRow
-          icon={Pencil}
+          icon={SlidersHorizontal}
           label={taxRateField ? 'Days and tax' : 'Days'}
           caption={taxRateField && !isTaxRateInvalid ? `${days} · ${taxRate}% tax` : days}
           isExpanded={isOpened}

@@ -1,5 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
@@ -29,7 +29,7 @@ export function MethodLimitsCard(): ReactElement {
         message="Nothing here is financial, tax, legal, employment or relocation advice."
       />
       <FeatureRow
-        icon={Lock}
+        icon={LockKeyhole}
         tone="positive"
         title="Your income stays with you"
         message="The exact amount is kept on this phone and is never on a share card."

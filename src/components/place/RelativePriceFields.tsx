@@ -1,4 +1,4 @@
-import Globe from 'lucide-react-native/icons/globe';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
@@ -49,7 +49,7 @@ export function RelativePriceFields({ name, place, home }: RelativePriceFieldsPr
       {nationalPrice && (
         <Button
           variant="secondary"
-          icon={Globe}
+          icon={WandSparkles}
           label="Start from national averages"
           haptic="selection"
           onPress={() => fillFields(nationalPrice)}

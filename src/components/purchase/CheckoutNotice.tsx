@@ -1,5 +1,5 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -35,7 +35,7 @@ const NOTICES = {
   },
   awaitingApproval: {
     tone: 'info',
-    icon: Clock,
+    icon: Hourglass,
     title: 'Waiting for approval',
     message:
       'Your kit arrives once the store confirms the payment, even if you leave this page. If it is declined, you can buy again within a day.',

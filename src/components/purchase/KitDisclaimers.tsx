@@ -1,4 +1,4 @@
-import Minus from 'lucide-react-native/icons/minus';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -12,9 +12,9 @@ export function KitDisclaimers(): ReactElement {
       <AppText role="heading" weight="semibold">
         A kit does not come with a twin
       </AppText>
-      <BulletRow icon={Minus}>No match is created</BulletRow>
-      <BulletRow icon={Minus}>No priority in matching</BulletRow>
-      <BulletRow icon={Minus}>No guaranteed reply</BulletRow>
+      <BulletRow icon={CircleMinus}>No match is created</BulletRow>
+      <BulletRow icon={CircleMinus}>No priority in matching</BulletRow>
+      <BulletRow icon={CircleMinus}>No guaranteed reply</BulletRow>
       <Divider />
       <AppText variant="small" color="textSecondary">
         The kit is complete on its own. It is an estimate, not advice, and predicts no outcome.

@@ -1,4 +1,4 @@
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
@@ -16,7 +16,7 @@ export function RefundButton(): ReactElement {
   return (
     <Button
       variant="secondary"
-      icon={ArrowUpRight}
+      icon={ExternalLink}
       label="Open the refund page"
       onPress={() => void Linking.openURL(refundUrl).catch(showErrorToast)}
     />

@@ -1,4 +1,4 @@
-import Info from 'lucide-react-native/icons/info';
+import Percent from 'lucide-react-native/icons/percent';
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,7 @@ function PresetChips({ presets }: { presets: Preset[] }): ReactElement {
 
   function applyPreset({ pay }: Preset): void {
     if (pay) setValue('newJob.pay', pay);
-    else showToast({ tone: 'info', icon: Info, title: 'Enter your income today first' });
+    else showToast({ tone: 'info', icon: Percent, title: 'Enter your income today first' });
   }
 
   return (

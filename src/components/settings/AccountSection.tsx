@@ -1,5 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
 import { showErrorToast } from '@/components/ErrorNotice';
@@ -20,7 +20,7 @@ export function AccountSection(): ReactElement {
     <Section title="Account">
       <RowCard>
         <ListRow
-          icon={RefreshCw}
+          icon={RotateCcw}
           label="Restore purchases"
           isLoading={restoration.isPending}
           onPress={() => restoration.mutate()}

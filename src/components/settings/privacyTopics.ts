@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Blend from 'lucide-react-native/icons/blend';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eraser from 'lucide-react-native/icons/eraser';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Shield from 'lucide-react-native/icons/shield';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Tone } from '@/theme';
 
@@ -28,7 +29,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
         message: 'Your income, hours, household, decisions, notes and plans are never sent to us.',
       },
       {
-        icon: ShieldCheck,
+        icon: CloudOff,
         title: 'Not in your backups',
         message: 'iCloud and Google backups leave them out, and so cannot bring them back.',
       },
@@ -51,7 +52,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
           'A one-way code for your Apple or Google sign-in, and when you last used it. We store no name or email.',
       },
       {
-        icon: Wallet,
+        icon: ReceiptText,
         title: 'Your purchases',
         message:
           'The store’s receipt number and a random code for the decision. The store handles the payment.',
@@ -85,7 +86,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
           'Blocks, reports and a suspension stay under the one-way code, so deleting an account and joining again does not lift them.',
       },
       {
-        icon: ShieldCheck,
+        icon: Shield,
         title: 'Past twins can still block or report',
         message:
           'The dates of a match stay under that code while it is one of your twin’s last 20, and for at least 30 days after it ended. They are not told that you deleted your account.',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import DoorClosed from 'lucide-react-native/icons/door-closed';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -13,7 +13,7 @@ import { OpenRoomDialog } from './OpenRoomDialog';
 const BUTTON_BY_ROOM_STATE = {
   unknown: { icon: DoorOpen, label: 'Open room' },
   open: { icon: DoorOpen, label: 'Go to room' },
-  closed: { icon: DoorClosed, label: 'Read room' },
+  closed: { icon: MessagesSquare, label: 'Read room' },
 };
 
 /** Opens the Decision Room of `kit` after a confirmation, returns to it, or says why it cannot. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Lock from 'lucide-react-native/icons/lock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 
 import { BulletList } from '@/components/BulletList';
@@ -15,7 +15,7 @@ import { findRoomRefusal } from '@/text/twin/roomRefusal';
 import type { Kit } from '@/types/kit';
 
 const ROOM_POINTS = [
-  { icon: Lock, text: 'Your pay, hours and kit are not shared' },
+  { icon: LockKeyhole, text: 'Your pay, hours and kit are not shared' },
   { icon: ListChecks, text: 'You send fixed prompts. Replies are free, but not guaranteed' },
   { icon: DoorClosed, text: 'Either of you can close it, and it ends with the match' },
 ];

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -79,7 +79,7 @@ export function OptInForm({ sharedBand }: OptInFormProps): ReactElement {
         {isSubmitted && careerStage === null && (
           <FieldError message="Choose your career stage above." />
         )}
-        <Footnote icon={Lock} align="left">
+        <Footnote icon={LockKeyhole} align="left">
           The band is one of ten, from your global position. Your income, hours and city stay on
           this phone.
         </Footnote>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -47,7 +47,7 @@ export function TwinStackScreen({
         action={
           hasSafetyButton && (
             <IconButton
-              icon={ShieldCheck}
+              icon={Shield}
               label="Safety"
               onPress={() => navigation.navigate('Safety')}
             />

@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,11 +43,11 @@ function PrivacyNotice(): ReactElement {
   return (
     <View style={isHeightCompact ? styles.privacyBadge : styles.privacyBanner}>
       {isHeightCompact ? (
-        <Badge tone="positive" icon={Lock} label={PRIVACY_TITLE} />
+        <Badge tone="positive" icon={LockKeyhole} label={PRIVACY_TITLE} />
       ) : (
         <Banner
           tone="positive"
-          icon={Lock}
+          icon={LockKeyhole}
           title={PRIVACY_TITLE}
           message="Pay, hours and the kit stay out of this room."
         />

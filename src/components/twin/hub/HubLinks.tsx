@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ListRow';
@@ -18,7 +18,7 @@ export function HubLinks({ isOptedIn }: { isOptedIn: boolean }): ReactElement {
         />
       )}
       <ListRow
-        icon={ShieldCheck}
+        icon={Shield}
         label="Safety and recent matches"
         onPress={() => navigation.navigate('Safety')}
       />

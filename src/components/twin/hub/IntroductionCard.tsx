@@ -1,7 +1,7 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ToggleLeft from 'lucide-react-native/icons/toggle-left';
 import type { ReactElement } from 'react';
 
 import { BulletList } from '@/components/BulletList';
@@ -12,7 +12,7 @@ const POINTS = [
   { icon: EyeOff, text: 'Broad bands, never your exact income' },
   { icon: ListChecks, text: 'Fixed questions, no open chat' },
   { icon: ShieldCheck, text: 'No public directory or contact details' },
-  { icon: CircleCheck, text: 'Free, and off until you switch it on' },
+  { icon: ToggleLeft, text: 'Free, and off until you switch it on' },
 ];
 
 export function IntroductionCard(): ReactElement {

@@ -1,4 +1,4 @@
-import DoorClosed from 'lucide-react-native/icons/door-closed';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -33,7 +33,7 @@ export function WaitingView({ journeyBand, hasMatchEnded }: WaitingViewProps): R
         <Banner
           isAlert
           tone="info"
-          icon={DoorClosed}
+          icon={Unlink}
           title="Your last match has ended"
           message="You are still taking part, so your next twin will appear here."
         />

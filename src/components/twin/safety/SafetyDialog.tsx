@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ToggleLeft from 'lucide-react-native/icons/toggle-left';
 import type { ReactElement } from 'react';
 
 import { TwinChangeDialog } from '@/components/twin/TwinChangeDialog';
@@ -28,7 +28,7 @@ const CONFIRMATIONS = {
     sendChange: (apiClient: ApiClient, matchId: string) => apiClient.blockTwin(matchId),
   },
   withdraw: {
-    icon: CircleCheck,
+    icon: ToggleLeft,
     title: 'Withdraw from Member Twin?',
     message:
       'Your match ends, with its thread and any open room. Your journey is erased, and nobody can be matched with you.',
