@@ -39,6 +39,7 @@ function createCannedApiClient(): ApiClient {
         ...request,
         kitId: randomUUID(),
         roomUsed: false,
+        roomId: null,
         purchasedAt: new Date().toISOString(),
       };
       purchases.push(purchase);

@@ -69,6 +69,15 @@ test.each([
   },
 );
 
+test('a restored kit keeps the ID of its room', async () => {
+  const purchases = [{ ...buildRecordedPurchase(), roomUsed: true, roomId: 'room-1' }];
+  const manager = await startPurchaseManager(createOwnerServices(purchases), []);
+
+  await manager.restorePurchases();
+
+  expect(findKit(DECISION.id)?.roomId).toBe('room-1');
+});
+
 test('a used room stays used on a new phone', async () => {
   const purchases = [{ ...buildRecordedPurchase(), roomUsed: true }];
   const manager = await startPurchaseManager(createOwnerServices(purchases), []);

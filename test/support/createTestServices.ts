@@ -22,6 +22,7 @@ export function createMockApiClient(overrides: Partial<ApiClient> = {}): ApiClie
       ...purchase,
       kitId: randomUUID(),
       roomUsed: false,
+      roomId: null,
       purchasedAt: TIMESTAMP,
     })),
     listPurchases: jest.fn().mockResolvedValue([]),

@@ -21,6 +21,7 @@ export function buildRecordedPurchase(decisionId = DECISION.id): RecordedPurchas
     store: 'google_play',
     purchaseId: `purchase-of-${decisionId}`,
     roomUsed: false,
+    roomId: null,
     purchasedAt: TIMESTAMP,
   };
 }

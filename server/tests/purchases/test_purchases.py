@@ -52,7 +52,13 @@ async def test_verified_purchase_creates_a_kit_with_an_unused_room(member, store
 
     response = await member.post("/purchases", body)
 
-    assert response.json() == {**body, "kitId": ANY, "roomUsed": False, "purchasedAt": ANY}
+    assert response.json() == {
+        **body,
+        "kitId": ANY,
+        "roomUsed": False,
+        "roomId": None,
+        "purchasedAt": ANY,
+    }
 
 
 @pytest.mark.parametrize("request_count", [2, 20])

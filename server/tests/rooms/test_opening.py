@@ -18,6 +18,15 @@ async def is_room_used(member):
     return purchase["roomUsed"]
 
 
+async def test_purchase_list_names_the_closed_room_of_a_kit(pair):
+    room = await open_room(pair.first)
+    await pair.second.post(f"/room/{room['id']}/close")
+
+    [purchase] = (await pair.first.get("/purchases")).json()["purchases"]
+
+    assert purchase["roomId"] == room["id"]
+
+
 async def test_buyer_opens_a_room_with_six_prompts(pair):
     room = await open_room(pair.first)
 

@@ -43,13 +43,12 @@ async def record_purchase(
     purchase = await service.record_purchase(
         db_session, context.purchase_verifiers, account.user_id, body
     )
-    return PurchaseResponse.model_validate(purchase)
+    [response] = await service.describe_purchases(db_session, [purchase])
+    return response
 
 
 @router.get("/purchases")
 async def list_purchases(account: CurrentAccount, db_session: DbSession) -> PurchaseListResponse:
     """List the account's purchases, oldest first, for a restore."""
     purchases = await service.list_purchases(db_session, account.user_id)
-    return PurchaseListResponse(
-        purchases=[PurchaseResponse.model_validate(purchase) for purchase in purchases]
-    )
+    return PurchaseListResponse(purchases=await service.describe_purchases(db_session, purchases))

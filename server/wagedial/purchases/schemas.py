@@ -29,6 +29,7 @@ class PurchaseResponse(ResponseModel):
     store: Store
     purchase_id: str
     room_used: bool
+    room_id: UUID | None
     purchased_at: datetime
 
 

@@ -16,7 +16,8 @@ from wagedial.purchases.errors import (
     VerificationUnavailableError,
 )
 from wagedial.purchases.models import Purchase
-from wagedial.purchases.schemas import PurchaseRequest
+from wagedial.purchases.schemas import PurchaseRequest, PurchaseResponse
+from wagedial.rooms.queries import find_room_ids
 from wagedial.stores.verifier import (
     PurchasePendingError,
     PurchaseRefusedError,
@@ -63,6 +64,24 @@ async def list_purchases(db_session: AsyncSession, user_id: UUID) -> Sequence[Pu
         select(Purchase).where(Purchase.user_id == user_id).order_by(Purchase.purchased_at)
     )
     return purchases.all()
+
+
+async def describe_purchases(
+    db_session: AsyncSession, purchases: Sequence[Purchase]
+) -> list[PurchaseResponse]:
+    room_ids = await find_room_ids(db_session, [purchase.kit_id for purchase in purchases])
+    return [
+        PurchaseResponse(
+            kit_id=purchase.kit_id,
+            decision_id=purchase.decision_id,
+            store=purchase.store,
+            purchase_id=purchase.purchase_id,
+            room_used=purchase.room_used,
+            room_id=room_ids.get(purchase.kit_id),
+            purchased_at=purchase.purchased_at,
+        )
+        for purchase in purchases
+    ]
 
 
 async def _find_purchase(

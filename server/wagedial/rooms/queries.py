@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,3 +11,9 @@ async def find_open_room(db_session: AsyncSession, match_id: UUID) -> Room | Non
     return await db_session.scalar(
         select(Room).where(Room.match_id == match_id, Room.state == RoomState.OPEN)
     )
+
+
+async def find_room_ids(db_session: AsyncSession, kit_ids: Sequence[UUID]) -> dict[UUID, UUID]:
+    """Return the room ID of each kit in kit_ids that has a room, keyed by kit ID."""
+    rooms = await db_session.scalars(select(Room).where(Room.kit_id.in_(kit_ids)))
+    return {room.kit_id: room.id for room in rooms}

@@ -29,21 +29,24 @@ function createRestoredDecision(decisionId: string): RaiseDecision {
 
 /** Resolves once the kit and its decision are on disk. An existing kit keeps its plan and notes. */
 export async function saveRecordedKit(purchase: RecordedPurchase): Promise<void> {
-  const { kitId, decisionId, purchaseId, roomUsed } = purchase;
+  const { kitId, decisionId, purchaseId, roomUsed, roomId } = purchase;
   const decision = findDecision(decisionId) ?? createRestoredDecision(decisionId);
-  const localFields = findKit(decisionId) ?? {
-    figuresBoundAt: null,
-    plan: null,
-    notes: {},
-    roomId: null,
-  };
+  const localFields = findKit(decisionId) ?? { figuresBoundAt: null, plan: null, notes: {} };
   // A kit can outlive an erased decision, whose figures must then be editable again.
   const figuresBoundAt =
     decision.terms === null ? null : (localFields.figuresBoundAt ?? new Date().toISOString());
 
   const writeResults = await Promise.all([
     saveDecision(decision),
-    saveKit({ ...localFields, id: kitId, decisionId, purchaseId, roomUsed, figuresBoundAt }),
+    saveKit({
+      ...localFields,
+      id: kitId,
+      decisionId,
+      purchaseId,
+      roomUsed,
+      roomId,
+      figuresBoundAt,
+    }),
   ]);
   if (writeResults.includes(false)) throw new Error(`Could not write kitId=${kitId} to storage`);
 }
