@@ -1,27 +1,25 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ComponentProps, type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, type TextInput, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { SearchQueryStore } from '@/hooks/useSearchQueryStore';
 import { fonts, sizes, spacing } from '@/theme';
 
-import { AppTextInput } from './AppTextInput';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { HideableView } from './HideableView';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
-interface QueryProps {
+interface QueryInputProps extends AppTextInputProps {
   queryStore: SearchQueryStore;
+  /** An element of the parent, so that a keystroke does not re-render it. */
+  clearButton: ReactNode;
 }
 
-function QueryInput({
-  queryStore,
-  clearButton,
-  ...inputProps
-}: QueryProps & ComponentProps<typeof AppTextInput> & { clearButton: ReactNode }): ReactElement {
+function QueryInput({ queryStore, clearButton, ...inputProps }: QueryInputProps): ReactElement {
   const query = useStore(queryStore);
   return (
     <>
@@ -42,9 +40,10 @@ function QueryInput({
   );
 }
 
-interface SearchFieldProps extends QueryProps {
+interface SearchFieldProps {
   /** The placeholder and the screen-reader label. */
   label: string;
+  queryStore: SearchQueryStore;
   onFocusChange?: (isFocused: boolean) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -67,7 +66,7 @@ export function SearchField({
     <InputBox inputRef={inputRef} isFocused={isFocused} style={[styles.box, style]}>
       <Icon icon={Search} color="textMuted" />
       <QueryInput
-        ref={inputRef}
+        inputRef={inputRef}
         queryStore={queryStore}
         aria-label={label}
         placeholder={label}

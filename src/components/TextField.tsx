@@ -45,7 +45,7 @@ export function TextField({
       >
         {prefix}
         <AppTextInput
-          ref={inputRef}
+          inputRef={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint}
           {...inputProps}

@@ -78,12 +78,6 @@ export function NumberInput({
     onEdit?.(text);
   }
 
-  function handleFocus(): void {
-    onFocusStateChange('focused');
-    // iOS applies `selectTextOnFocus` to `focus()`, but not to a tap on the text.
-    if (Platform.OS === 'ios') inputRef.current?.setSelection(0, value.length);
-  }
-
   function handleBlur(): void {
     onFocusStateChange('blurred');
     field.reformatText();
@@ -91,7 +85,7 @@ export function NumberInput({
 
   return (
     <AppTextInput
-      ref={inputRef}
+      inputRef={inputRef}
       aria-label={label}
       accessibilityHint={error ?? accessibilityHint}
       value={value}
@@ -104,7 +98,7 @@ export function NumberInput({
       selectTextOnFocus={!isFocused}
       allowFontScaling={false}
       onChangeText={editText}
-      onFocus={handleFocus}
+      onFocus={() => onFocusStateChange('focused')}
       onBlur={handleBlur}
       onLayout={onLayout}
       style={[styles.input, isLocked && styles.lockedInput, { fontSize }]}
