@@ -82,8 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.small,
     minHeight: sizes.control,
-    paddingVertical: spacing.small,
-    paddingHorizontal: spacing.medium,
+    padding: spacing.small,
     // Android clips all content of a rounded view whose `borderWidth` changes to undefined.
     borderWidth: 0,
     borderRadius: radii.control,
@@ -91,7 +90,7 @@ const styles = StyleSheet.create({
   },
   primary: { backgroundColor: colors.accent },
   secondary: outline,
-  text: { minHeight: sizes.touchTarget },
+  text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.medium },
   destructive: { backgroundColor: colors.negative },
   destructiveOutline: outline,
   disabled: { borderWidth: 0, backgroundColor: colors.surfaceRaised },
