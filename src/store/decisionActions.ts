@@ -1,4 +1,4 @@
-import type { Decision, DecisionBase, DecisionStatus } from '@/types/decision';
+import type { Decision, DecisionBase, DecisionStatus, RaiseDecision } from '@/types/decision';
 
 import { createDecisionBase, decisionStore, omitDraft, saveDecision } from './decisionStore';
 import { findKit, isPurchasePending, useIsPurchasePending, useKit } from './kitStore';
@@ -31,6 +31,10 @@ export function renameDecision(decisionId: string, name: string): Promise<boolea
 
 export function setDecisionArchived(decisionId: string, isArchived: boolean): Promise<boolean> {
   return updateDecision(decisionId, { isArchived });
+}
+
+export function toggleRaiseType(decision: RaiseDecision): Promise<boolean> {
+  return saveDecision({ ...decision, type: decision.type === 'raise' ? 'promotion' : 'raise' });
 }
 
 /** The copy has a new ID, so a kit stays with the original, as do unsaved edits. */

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { deleteDecision } from '@/store/decisionActions';
 import { decisionStore } from '@/store/decisionStore';
@@ -35,6 +36,27 @@ test('Rename changes the name in the list', async () => {
   await chooseAction('Save');
 
   expect(queryCard(/^March review, Saved/)).toBeOnTheScreen();
+});
+
+test('focusing the suggested name selects it by command only on iOS', async () => {
+  await openMenu();
+  await chooseAction('Rename');
+
+  fireEvent(screen.getByLabelText('Name'), 'focus');
+
+  const expectedCalls = Platform.OS === 'ios' ? [[0, decision.name.length]] : [];
+  expect(jest.mocked(TextInput.prototype.setSelection).mock.calls).toEqual(expectedCalls);
+});
+
+test.each([
+  { type: 'raise', expectedType: 'promotion' },
+  { type: 'promotion', expectedType: 'raise' },
+] as const)('a saved $type can be marked as a $expectedType', async ({ type, expectedType }) => {
+  await openMenu({ decisions: [{ ...decision, type }] });
+
+  await chooseAction(`Mark as a ${expectedType}`);
+
+  expect(decisionStore.getState().decisions).toEqual([{ ...decision, type: expectedType }]);
 });
 
 test('Duplicate adds a copy of the figures without the kit', async () => {

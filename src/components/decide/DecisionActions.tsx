@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 
@@ -14,6 +15,7 @@ import {
   duplicateDecision,
   renameDecision,
   setDecisionArchived,
+  toggleRaiseType,
 } from '@/store/decisionActions';
 import { createCopyName } from '@/text/decisionSummary';
 import type { Decision } from '@/types/decision';
@@ -24,6 +26,7 @@ type ModalName = 'menu' | 'rename' | 'delete';
 
 const NOTICES = {
   rename: { icon: Pencil, title: 'Decision renamed' },
+  toggleType: { icon: Tag, title: 'Kind of decision changed' },
   duplicate: { icon: Copy, title: 'Copy added' },
   archive: { icon: Archive, title: 'Moved to Archived' },
   unarchive: { icon: ArchiveRestore, title: 'Back in your decisions' },
@@ -67,6 +70,8 @@ export function DecisionActions({
       closeModal(() => setVisibleModal(action));
     } else if (action === 'duplicate') {
       closeAndWrite(action, () => duplicateDecision(decision, createCopyName(decision.name)));
+    } else if (action === 'toggleType' && decision.type !== 'offer') {
+      closeAndWrite(action, () => toggleRaiseType(decision));
     } else {
       closeAndWrite(action, () => setDecisionArchived(decision.id, action === 'archive'));
     }

@@ -3,6 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -12,7 +13,8 @@ import { RowGroup } from '@/components/RowGroup';
 import { useActiveStatus } from '@/store/decisionActions';
 import type { Decision, DecisionStatus } from '@/types/decision';
 
-export type DecisionAction = 'rename' | 'duplicate' | 'archive' | 'unarchive' | 'delete';
+export type DecisionAction =
+  'rename' | 'toggleType' | 'duplicate' | 'archive' | 'unarchive' | 'delete';
 
 const UNDELETABLE_REASONS: Partial<Record<DecisionStatus, string>> = {
   kitPurchased: 'This decision holds your kit, so it can be archived but not deleted.',
@@ -32,6 +34,13 @@ export function DecisionMenu({ decision, onSelect }: DecisionMenuProps): ReactEl
     <>
       <RowGroup>
         <ListRow icon={Pencil} label="Rename" onPress={() => onSelect('rename')} />
+        {decision.type !== 'offer' && (
+          <ListRow
+            icon={Tag}
+            label={decision.type === 'raise' ? 'Mark as a promotion' : 'Mark as a raise'}
+            onPress={() => onSelect('toggleType')}
+          />
+        )}
         <ListRow
           icon={Copy}
           label="Duplicate"
