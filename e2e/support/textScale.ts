@@ -29,7 +29,7 @@ export function buildScaledTextCss(page: Page, fontScale: number): Promise<strin
       return systemScale;
     }
 
-    const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea');
+    const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea');
     return [...elements]
       .map((element, index) => {
         const scale = getTextScale(element);
