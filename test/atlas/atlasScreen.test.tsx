@@ -77,22 +77,21 @@ describe('while the search field has focus', () => {
     await advanceTimers();
   }
 
-  test('lists the five best matches and offers the rest', async () => {
+  test('lists the four best matches and offers the rest', async () => {
     await typeQuery('united');
 
-    expect(listRowLabels()).toHaveLength(5);
+    expect(listRowLabels()).toHaveLength(4);
     expect(screen.getByRole('button', { name: 'Show the full list' })).toBeVisible();
   });
 
-  test('lists only the matches when there are fewer than five', async () => {
+  test('lists only the matches when there are fewer than four', async () => {
     await typeQuery('japan');
 
     expect(listRowLabels()).toEqual(['Osaka, Japan, assumptions only', 'Tokyo, Japan, profile']);
   });
 
-  test('does not offer the full list when it has exactly five places', async () => {
-    await pressControl('Oceania', 'radio');
-    await typeQuery('');
+  test('does not offer the full list when it has exactly four places', async () => {
+    await typeQuery('germany');
 
     expect(screen.queryByRole('button', { name: 'Show the full list' })).toBeNull();
   });

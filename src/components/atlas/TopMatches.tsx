@@ -13,8 +13,8 @@ import { type AtlasSearch, findPlaces } from './atlasSearch';
 import { NoPlaceFound } from './NoPlaceFound';
 import { PlaceRow, type SharedRowProps } from './PlaceRow';
 
-/** The rows that fit above the keyboard of a large phone. */
-export const TOP_MATCH_COUNT = 5;
+/** The rows that fit above the keyboard of a 390 × 844 phone. */
+export const TOP_MATCH_COUNT = 4;
 
 /** Gives a hidden row its content. */
 const FALLBACK_PLACES = PLACES.slice(0, TOP_MATCH_COUNT);
