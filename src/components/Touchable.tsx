@@ -4,13 +4,15 @@ import {
   type PressableProps,
   type Role,
   type StyleProp,
-  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { type HapticEffect, playHaptic } from '@/services/haptics';
 import { durations } from '@/theme';
+
+const PRESSED_SCALE = 0.98;
+const PRESSED_OPACITY = 0.8;
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -51,15 +53,13 @@ export function Touchable({
       onPressOut={() => setIsPressed(false)}
       style={[
         style,
-        { transitionProperty: ['opacity', 'transform'], transitionDuration: durations.press },
-        isPressed && styles.dimmed,
-        isPressed && !isMotionReduced && styles.scaled,
+        {
+          opacity: isPressed ? PRESSED_OPACITY : 1,
+          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
+          transitionProperty: ['opacity', 'transform'],
+          transitionDuration: durations.press,
+        },
       ]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  dimmed: { opacity: 0.8 },
-  scaled: { transform: [{ scale: 0.98 }] },
-});
