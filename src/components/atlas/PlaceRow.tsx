@@ -49,6 +49,7 @@ export const PlaceRow = memo(function PlaceRow({
       role="button"
       aria-label={`${describePlace(place)}, ${describeCoverage(place)}${isHome ? ', home' : ''}`}
       aria-hidden={isHidden}
+      disabled={isHidden}
       onPress={() => onPress(place.id)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed, isHidden && styles.hidden]}
     >
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
   pressed: { opacity: 0.6 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
   column: { flex: 1, marginLeft: 6 },
   stack: { alignItems: 'flex-start' },
   text: { lineHeight: 21 },

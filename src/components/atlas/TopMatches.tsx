@@ -40,8 +40,8 @@ export function TopMatches({ search, rowProps }: TopMatchesProps): ReactElement 
       {places.length === 0 && <NoPlaceFound search={search} />}
       {FALLBACK_PLACES.map((fallbackPlace, index) => (
         <PlaceRow
-          {...rowProps}
           key={index}
+          {...rowProps}
           place={places[index] ?? fallbackPlace}
           isHidden={index >= places.length}
         />

@@ -89,7 +89,8 @@ export function NumberField({
       )}
     </InputBox>
   );
-  if (isLabelHidden && onErrorChange) return box;
+  const hasSurroundingText = !isLabelHidden || hint !== undefined || onErrorChange === undefined;
+  if (!hasSurroundingText) return box;
 
   return (
     <Field
