@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import type { StyleProp, TextInput, TextInputProps, ViewStyle } from 'react-native';
 
 import { AppTextInput } from './AppTextInput';
@@ -6,10 +6,6 @@ import { Field, type FieldProps } from './Field';
 import { InputBox } from './InputBox';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
-  /** Content inside the box, before the text. */
-  prefix?: ReactNode;
-  /** Content inside the box, after the text. */
-  suffix?: ReactNode;
   boxStyle?: StyleProp<ViewStyle>;
 }
 
@@ -19,8 +15,6 @@ export function TextField({
   hint,
   hintIcon,
   error,
-  prefix,
-  suffix,
   boxStyle,
   onFocus,
   onBlur,
@@ -43,7 +37,6 @@ export function TextField({
         isInvalid={error !== undefined}
         style={boxStyle}
       >
-        {prefix}
         <AppTextInput
           inputRef={inputRef}
           aria-label={label}
@@ -58,7 +51,6 @@ export function TextField({
             onBlur?.(event);
           }}
         />
-        {suffix}
       </InputBox>
     </Field>
   );
