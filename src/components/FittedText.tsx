@@ -1,17 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFittedFont } from '@/hooks/useFittedFont';
 
 import { AppText, type AppTextProps } from './AppText';
 
-interface FittedTextProps extends Omit<AppTextProps, 'children' | 'style'> {
+interface FittedTextProps extends Omit<AppTextProps, 'children'> {
   children: string;
-  /** Styles the box that the text must fit. Inside a row, give it a `flex` or a `width`. */
-  style?: StyleProp<ViewStyle>;
 }
 
-/** A one-line figure that shrinks to its box. */
+/** A one-line figure that shrinks to its box. Inside a row, give it a `flex` or a `width`. */
 export const FittedText = memo(function FittedText({
   children,
   variant = 'body',
@@ -21,21 +19,20 @@ export const FittedText = memo(function FittedText({
   const { fontStyle, onLayout } = useFittedFont(children, variant);
 
   return (
-    <View style={[styles.box, style]} onLayout={onLayout}>
-      <AppText
-        isFigure
-        {...textProps}
-        variant={variant}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={fontStyle}
-      >
-        {children}
-      </AppText>
-    </View>
+    <AppText
+      isFigure
+      {...textProps}
+      variant={variant}
+      numberOfLines={1}
+      allowFontScaling={false}
+      onLayout={onLayout}
+      style={[styles.text, style, fontStyle]}
+    >
+      {children}
+    </AppText>
   );
 });
 
 const styles = StyleSheet.create({
-  box: { alignSelf: 'stretch', justifyContent: 'center' },
+  text: { alignSelf: 'stretch' },
 });

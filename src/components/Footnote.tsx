@@ -20,16 +20,17 @@ export const Footnote = memo(function Footnote({
   color = 'textMuted',
   children,
 }: FootnoteProps): ReactElement {
+  const text = (
+    <AppText variant="caption" color={color} align={align} style={icon && styles.text}>
+      {children}
+    </AppText>
+  );
+  if (!icon) return text;
+
   return (
     <View style={[styles.row, align === 'center' && styles.centered]}>
-      {icon && (
-        <View style={styles.icon}>
-          <Icon icon={icon} color={color} size={sizes.iconSmall} />
-        </View>
-      )}
-      <AppText variant="caption" color={color} align={align} style={styles.text}>
-        {children}
-      </AppText>
+      <Icon icon={icon} color={color} size={sizes.iconSmall} style={styles.icon} />
+      {text}
     </View>
   );
 });

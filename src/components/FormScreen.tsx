@@ -49,7 +49,7 @@ export function FormScreen({ header, hero, children }: FormScreenProps): ReactEl
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={screenStyles.screen}>
+    <>
       {header}
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_OFFSET}
@@ -65,7 +65,7 @@ export function FormScreen({ header, hero, children }: FormScreenProps): ReactEl
         {children}
       </KeyboardAwareScrollView>
       <FormToolbar />
-    </View>
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, sizes } from '@/theme';
 
@@ -9,6 +9,7 @@ interface IconProps {
   color?: ColorName;
   size?: number;
   strokeWidth?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A decorative icon: the text or control beside it carries the meaning. */
@@ -17,9 +18,10 @@ export const Icon = memo(function Icon({
   color = 'textSecondary',
   size = sizes.icon,
   strokeWidth = sizes.iconStroke,
+  style,
 }: IconProps): ReactElement {
   return (
-    <View aria-hidden>
+    <View aria-hidden style={style}>
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );

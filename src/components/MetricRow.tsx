@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -19,24 +19,23 @@ export const MetricRow = memo(function MetricRow({
   caption,
 }: MetricRowProps): ReactElement {
   return (
-    <View accessible style={styles.row}>
-      <SplitRow>
-        <AppText variant="bodyCompact" color="textSecondary">
-          {label}
-        </AppText>
-        <AppText isFigure variant="bodyCompact" weight="semibold">
-          {value}
-        </AppText>
-      </SplitRow>
+    <SplitRow accessible style={styles.row}>
+      <AppText variant="bodyCompact" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText isFigure variant="bodyCompact" weight="semibold">
+        {value}
+      </AppText>
       {caption !== undefined && (
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
           {caption}
         </AppText>
       )}
-    </View>
+    </SplitRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingVertical: spacing.cardGap },
+  row: { rowGap: 2, paddingVertical: spacing.cardGap },
+  caption: { width: '100%' },
 });

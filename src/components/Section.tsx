@@ -14,14 +14,22 @@ interface SectionProps {
 }
 
 export function Section({ title, accessory, children }: SectionProps): ReactElement {
+  const heading = (
+    <AppText role="heading" variant="overline" color="accent">
+      {title}
+    </AppText>
+  );
+
   return (
     <View style={styles.section}>
-      <SplitRow>
-        <AppText role="heading" variant="overline" color="accent">
-          {title}
-        </AppText>
-        {accessory}
-      </SplitRow>
+      {accessory ? (
+        <SplitRow>
+          {heading}
+          {accessory}
+        </SplitRow>
+      ) : (
+        heading
+      )}
       {children}
     </View>
   );

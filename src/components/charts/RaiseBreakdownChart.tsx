@@ -50,7 +50,7 @@ function Bar({ bar, figure, color, labelHeight }: BarProps): ReactElement {
         },
       ]}
     >
-      <FittedText variant="subheading" color={color} align="center" style={{ height: labelHeight }}>
+      <FittedText variant="subheading" color={color} align="center" style={styles.figure}>
         {figure}
       </FittedText>
       <View
@@ -151,6 +151,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center' },
   negativeColumn: { flexDirection: 'column-reverse' },
+  figure: { marginVertical: LABEL_GAP / 2 },
   caption: { paddingHorizontal: spacing.extraSmall },
   connectors: { position: 'absolute' },
   bar: { flex: 1, overflow: 'hidden' },

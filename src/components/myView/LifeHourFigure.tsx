@@ -34,5 +34,5 @@ export function LifeHourFigure({
 }
 
 const styles = StyleSheet.create({
-  figure: { alignSelf: 'center', width: 170, height: 54 },
+  figure: { alignSelf: 'center', width: 170, marginVertical: 2 },
 });
