@@ -31,8 +31,9 @@ export function IncomeScreen({ route }: ScreenProps<'Income'>): ReactElement {
   const home = getPlace(profile.homePlaceId);
   const schema = useMemo(
     () =>
-      createDependentSchema(({ household }: IncomeValues) =>
-        createIncomeSchema(profile, household, locale),
+      createDependentSchema(
+        ({ household }: IncomeValues) => household,
+        (household) => createIncomeSchema(profile, household, locale),
       ),
     [profile, locale],
   );

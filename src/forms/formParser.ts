@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { memoize } from '@/utils/memoize';
+
 export interface ParseResult<Output> {
   /** Null while any field is invalid. */
   output: Output | null;
@@ -17,9 +19,14 @@ export function parseFormValues<Values, Output>(
   return { output: result.success ? result.output : null, errors };
 }
 
-/** Creates the schema of a form whose rules depend on some of its own values. */
-export function createDependentSchema<Values, Output>(
-  createSchema: (values: Values) => v.GenericSchema<Values, Output>,
+/**
+ * Creates the schema of a form whose rules depend on some of its own values. `createSchema` runs
+ * once for each distinct result of `selectDependencies`, which must be serializable as JSON.
+ */
+export function createDependentSchema<Values, Dependencies, Output>(
+  selectDependencies: (values: Values) => Dependencies,
+  createSchema: (dependencies: Dependencies) => v.GenericSchema<Values, Output>,
 ): v.GenericSchema<Values, Output> {
-  return v.lazy((values) => createSchema(values as Values));
+  const getSchema = memoize(createSchema, JSON.stringify);
+  return v.lazy((values) => getSchema(selectDependencies(values as Values)));
 }

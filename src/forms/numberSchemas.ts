@@ -5,6 +5,7 @@ import type { NumberRange } from '@/types/estimate';
 import type { RangeValues } from '@/types/formValues';
 import type { NumberLocale } from '@/types/numberLocale';
 import { formatDecimalInput } from '@/utils/formatDecimalInput';
+import { memoize } from '@/utils/memoize';
 import { type DecimalInputError, parseDecimalInput } from '@/utils/parseDecimalInput';
 import { roundNumber } from '@/utils/rounding';
 
@@ -57,11 +58,15 @@ function describeInputError(
 export function createNumberSchema(rule: NumberRule, locale: NumberLocale): NumberSchema {
   const { decimalSeparator } = locale;
   const { min, max, maxFractionDigits } = rule;
+  // A keystroke validates the whole form, but changes the text of only one field.
+  const parseText = memoize((text: string) =>
+    parseDecimalInput(text, { decimalSeparator, maxFractionDigits }),
+  );
 
   return v.pipe(
     v.string(),
     v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const result = parseDecimalInput(dataset.value, { decimalSeparator, maxFractionDigits });
+      const result = parseText(dataset.value);
       if ('error' in result) {
         addIssue({ message: describeInputError(result.error, rule, locale) });
         return NEVER;

@@ -21,7 +21,7 @@ export function needsHomePriceFactor(placeId: string, homePlaceId: string): bool
 }
 
 export function createOfferSchema(
-  { placeId, currency }: OfferValues,
+  { placeId, currency }: Pick<OfferValues, 'placeId' | 'currency'>,
   homePlaceId: string,
   locale: NumberLocale,
 ): v.GenericSchema<OfferValues, OfferTerms> {

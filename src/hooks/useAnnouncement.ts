@@ -15,3 +15,10 @@ export function useAnnouncement(message: string | null | undefined): void {
     return () => clearTimeout(timer);
   }, [message]);
 }
+
+/** Announces each `message` without a delay. It suits a message that is already debounced. */
+export function useImmediateAnnouncement(message: string): void {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

@@ -7,6 +7,7 @@ import type { JobValues } from '@/types/formValues';
 import type { PayPeriod } from '@/types/job';
 
 import { useFormatter } from './useFormatter';
+import { useFormValue } from './useLiveForm';
 import { useNumberLocale } from './useNumberLocale';
 
 /** The keys under which a form can hold JobValues. */
@@ -55,7 +56,8 @@ export function usePayPeriod(name: JobName): PayPeriod {
 export function useAnnualTotal(name: JobName, currency: string): string | null {
   const locale = useNumberLocale();
   const formatter = useFormatter();
-  const job = useWatch<JobFormValues, JobName>({ name });
-  const annualPay = job.pay.period === 'year' ? null : parseAnnualPay(job, { locale, currency });
+  const annualPay = useFormValue(({ [name]: job }: JobFormValues) =>
+    job.pay.period === 'year' ? null : parseAnnualPay(job, { locale, currency }),
+  );
   return annualPay === null ? null : formatter.formatWholeMoney(annualPay, currency);
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 interface LayoutWidth {
@@ -10,10 +10,10 @@ interface LayoutWidth {
 export function useLayoutWidth(initialWidth = 0): LayoutWidth {
   const [width, setWidth] = useState(initialWidth);
 
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     // A view on an inactive screen can report a width of 0.
     if (layout.width > 0) setWidth(layout.width);
-  }
+  }, []);
 
   return { width, onLayout };
 }

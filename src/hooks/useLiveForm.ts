@@ -1,5 +1,11 @@
 import { createContext, use, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldValues,
+  useForm,
+  useFormContext,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 import { createStore } from 'zustand';
 
@@ -64,6 +70,14 @@ export function useParseResultStore(): ParseResultStore<unknown> {
   const form = use(ParseResultContext);
   if (form === null) throw new Error('ParseResultContext is null: add a LiveFormProvider');
   return form;
+}
+
+/** Unlike `useWatch`, re-renders the caller only when the value that `select` returns changes. */
+export function useFormValue<Values extends FieldValues, Selection>(
+  select: (values: Values) => Selection,
+): Selection {
+  const { getValues } = useFormContext<Values>();
+  return useSyncExternalStore(useParseResultStore().subscribe, () => select(getValues()));
 }
 
 export function useFieldError(name: string): string | undefined {

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { type FieldValues, get, useFormContext } from 'react-hook-form';
 
 import { formatAmountInput } from '@/forms/fieldText';
 import { formatDecimalInput, MAX_INPUT_FRACTION_DIGITS } from '@/utils/formatDecimalInput';
 import { parseDecimalInput } from '@/utils/parseDecimalInput';
 
-import { useFieldError } from './useLiveForm';
+import { useFieldError, useFormValue } from './useLiveForm';
 import { useNumberLocale } from './useNumberLocale';
 
 /** A half-typed number such as "1,200,0" is invalid, so its error waits for a pause in typing. */
@@ -28,10 +28,10 @@ export function useNumberField(
   focusState: FocusState,
 ): NumberFieldState {
   const locale = useNumberLocale();
-  const { field } = useController<Record<string, string>>({ name });
+  const { setValue } = useFormContext();
+  const text = useFormValue((values: FieldValues): string => get(values, name));
   const error = useFieldError(name);
   const [debouncedError, setDebouncedError] = useState(error);
-  const text = field.value;
 
   if (error === undefined && debouncedError !== undefined) setDebouncedError(undefined);
   useEffect(() => {
@@ -45,13 +45,17 @@ export function useNumberField(
     return focusState !== 'focused' || error === debouncedError;
   }
 
+  function changeText(newText: string): void {
+    setValue(name, newText, { shouldDirty: true });
+  }
+
   function reformatText(): void {
     const result = parseDecimalInput(text, {
       decimalSeparator: locale.decimalSeparator,
       maxFractionDigits: MAX_INPUT_FRACTION_DIGITS,
     });
     if (error !== undefined || 'error' in result) return;
-    field.onChange(
+    changeText(
       currency === undefined
         ? formatDecimalInput(result.value, locale)
         : formatAmountInput(result.value, { locale, currency }),
@@ -61,7 +65,7 @@ export function useNumberField(
   return {
     text,
     error: isErrorVisible() ? error : undefined,
-    changeText: field.onChange,
+    changeText,
     reformatText,
   };
 }

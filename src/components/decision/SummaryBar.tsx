@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useFittedFont } from '@/hooks/useFittedFont';
+import { FittedText } from '@/components/FittedText';
 import { type ColorName, colors, spacing } from '@/theme';
 import { NO_RESULT } from '@/utils/formatter';
 
@@ -11,65 +11,55 @@ export interface SummaryFigure {
   color: ColorName;
 }
 
-interface SummaryBarProps {
-  /** Must be a constant, so that a keystroke does not re-render the labels. */
+interface SummaryFiguresProps {
   labels: string[];
   /** One for each label, or undefined while there is no result. */
   figures: SummaryFigure[] | undefined;
 }
 
-const LabelRow = memo(function LabelRow({ labels }: Pick<SummaryBarProps, 'labels'>): ReactElement {
-  return (
-    <View aria-hidden style={[styles.row, styles.labelRow]}>
-      {labels.map((label) => (
-        <AppText
-          key={label}
-          variant="caption"
-          color="textMuted"
-          maxFontSizeMultiplier={1.2}
-          style={styles.cell}
-        >
-          {label}
-        </AppText>
-      ))}
-    </View>
-  );
-});
+export function SummaryFigures({ labels, figures }: SummaryFiguresProps): ReactElement[] {
+  return labels.map((label, index) => {
+    const figure = figures?.[index];
+    return (
+      <FittedText
+        key={label}
+        accessible
+        role="summary"
+        aria-label={`${label}: ${figure?.text ?? 'no result yet'}`}
+        variant="subheading"
+        color={figure?.color ?? 'textMuted'}
+        style={styles.cell}
+      >
+        {figure?.text ?? NO_RESULT}
+      </FittedText>
+    );
+  });
+}
 
-const FigureText = memo(function FigureText({
-  label,
-  text,
-  color = 'textMuted',
-}: Partial<SummaryFigure> & { label: string }): ReactElement {
-  const { fontStyle, onLayout } = useFittedFont(text ?? NO_RESULT, 'subheading');
-  return (
-    <AppText
-      isFigure
-      accessible
-      role="summary"
-      aria-label={`${label}: ${text ?? 'no result yet'}`}
-      variant="subheading"
-      color={color}
-      numberOfLines={1}
-      allowFontScaling={false}
-      onLayout={onLayout}
-      style={[styles.cell, fontStyle]}
-    >
-      {text ?? NO_RESULT}
-    </AppText>
-  );
-});
+interface SummaryBarProps {
+  labels: string[];
+  /** A component that renders SummaryFigures, so that a keystroke re-renders only those. */
+  children: ReactNode;
+}
 
 /** The main figures of a result. Below the header, they stay in view while the keyboard is open. */
-export function SummaryBar({ labels, figures }: SummaryBarProps): ReactElement {
+export function SummaryBar({ labels, children }: SummaryBarProps): ReactElement {
   return (
     <>
-      <LabelRow labels={labels} />
-      <View style={[styles.row, styles.figureRow]}>
-        {labels.map((label, index) => (
-          <FigureText key={label} label={label} {...figures?.[index]} />
+      <View aria-hidden style={[styles.row, styles.labelRow]}>
+        {labels.map((label) => (
+          <AppText
+            key={label}
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={1.2}
+            style={styles.cell}
+          >
+            {label}
+          </AppText>
         ))}
       </View>
+      <View style={[styles.row, styles.figureRow]}>{children}</View>
     </>
   );
 }

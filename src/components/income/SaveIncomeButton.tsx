@@ -7,8 +7,8 @@ import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import type { IncomeChanges, IncomeValues } from '@/forms/incomeForm';
-import type { LiveForm } from '@/hooks/useLiveForm';
-import { useNextStep } from '@/hooks/useNextStep';
+import { describeNextStep } from '@/forms/nextStep';
+import { type LiveForm, useParseResult } from '@/hooks/useLiveForm';
 import { playHaptic } from '@/services/haptics';
 import { updateProfile } from '@/store/profileStore';
 import { spacing } from '@/theme';
@@ -30,7 +30,9 @@ interface SaveIncomeButtonProps {
 /** Saves the form and leaves the screen. Leaving any other way asks about unsaved changes. */
 export function SaveIncomeButton({ form }: SaveIncomeButtonProps): ReactElement {
   const navigation = useNavigation();
-  const nextStep = useNextStep(form, FIELD_NAMES);
+  const nextStep = useParseResult(form, ({ errors }) =>
+    describeNextStep(errors, form.methods.getValues(), FIELD_NAMES),
+  );
   const { isDirty } = useFormState({ control: form.methods.control });
   const [isFinished, setIsFinished] = useState(false);
 

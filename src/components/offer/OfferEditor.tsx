@@ -50,8 +50,9 @@ export function OfferEditor({ initialDecision, initialPlaceId }: OfferEditorProp
 
   const schema = useMemo(
     () =>
-      createDependentSchema((values: OfferValues) =>
-        createOfferSchema(values, homePlaceId, locale),
+      createDependentSchema(
+        ({ placeId, currency }: OfferValues) => ({ placeId, currency }),
+        (dependencies) => createOfferSchema(dependencies, homePlaceId, locale),
       ),
     [homePlaceId, locale],
   );

@@ -13,15 +13,17 @@ import { LowConfidenceBanner } from '@/components/place/LowConfidenceBanner';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { getPlace } from '@/data/places';
-import { useDebouncedForm } from '@/hooks/useDebouncedForm';
+import { describeNextStep } from '@/forms/nextStep';
+import { useImmediateAnnouncement } from '@/hooks/useAnnouncement';
+import { useDebouncedResult } from '@/hooks/useDebouncedResult';
 import { useFormatter } from '@/hooks/useFormatter';
-import { type LiveForm, useParsedValues } from '@/hooks/useLiveForm';
-import { useNextStep } from '@/hooks/useNextStep';
+import type { LiveForm } from '@/hooks/useLiveForm';
 import {
   describeOfferConversion,
   describeOfferHeadline,
   listOfferAssumptions,
   OFFER_FIELD_NAMES,
+  summarizeOffer,
 } from '@/text/offer';
 import { describeExchangeRate, describeLowConfidence, WIDENED_RANGE_NOTE } from '@/text/place';
 import { RAISE_OMISSIONS } from '@/text/raiseAssumptions';
@@ -42,6 +44,7 @@ function OfferReading({
 }): ReactElement {
   const formatter = useFormatter();
   const result = calculateOfferResult(terms, baseline);
+  useImmediateAnnouncement(summarizeOffer(result, baseline.currency, formatter));
   const conversion = describeOfferConversion(terms, baseline, result, formatter);
   const assumedRange = terms.assumedRelativePrice ?? terms.homePriceFactor;
   const warning =
@@ -84,11 +87,10 @@ interface OfferResultSectionProps {
 }
 
 export function OfferResultSection({ form, baseline }: OfferResultSectionProps): ReactElement {
-  const debouncedForm = useDebouncedForm(form);
-  const terms = useParsedValues(debouncedForm);
-  const nextStep = useNextStep(debouncedForm, OFFER_FIELD_NAMES);
+  const { output: terms, errors } = useDebouncedResult(form);
   if (terms) return <OfferReading terms={terms} baseline={baseline} />;
 
+  const nextStep = describeNextStep(errors, form.methods.getValues(), OFFER_FIELD_NAMES);
   return (
     <Section title={TITLE} accessory={<ModelBadge />}>
       <EmptyState

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { calculateOfferResult } from '@/calculations/offer';
-import { SummaryBar, type SummaryFigure } from '@/components/decision/SummaryBar';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { SummaryBar, type SummaryFigure, SummaryFigures } from '@/components/decision/SummaryBar';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type ParseResultStore, useParsedValues } from '@/hooks/useLiveForm';
 import { getChangeColor } from '@/text/change';
 import { formatEstimatedChange } from '@/text/estimateDirection';
-import { summarizeOffer } from '@/text/offer';
 import type { Baseline } from '@/types/baseline';
 import type { Estimate } from '@/types/estimate';
 import type { OfferTerms } from '@/types/offer';
@@ -19,11 +17,10 @@ interface OfferSummaryBarProps {
   baseline: Baseline;
 }
 
-export function OfferSummaryBar({ form, baseline }: OfferSummaryBarProps): ReactElement {
+function OfferFigures({ form, baseline }: OfferSummaryBarProps): ReactElement {
   const formatter = useFormatter();
   const terms = useParsedValues(form);
   const result = terms ? calculateOfferResult(terms, baseline) : undefined;
-  useAnnouncement(result && summarizeOffer(result, baseline.currency, formatter));
 
   function createChangeFigure(change: Estimate): SummaryFigure {
     return { text: formatEstimatedChange(change, formatter), color: getChangeColor(change) };
@@ -34,5 +31,13 @@ export function OfferSummaryBar({ form, baseline }: OfferSummaryBarProps): React
     createChangeFigure(result.lifeHourChange),
     { text: formatter.formatHoursChange(result.annualHoursChange), color: 'textPrimary' },
   ];
-  return <SummaryBar labels={LABELS} figures={figures} />;
+  return <SummaryFigures labels={LABELS} figures={figures} />;
+}
+
+export function OfferSummaryBar(props: OfferSummaryBarProps): ReactElement {
+  return (
+    <SummaryBar labels={LABELS}>
+      <OfferFigures {...props} />
+    </SummaryBar>
+  );
 }

@@ -1,5 +1,5 @@
 import Percent from 'lucide-react-native/icons/percent';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { Chip } from '@/components/Chip';
 import { showToast } from '@/components/Toast';
 import { increasePayValues } from '@/forms/raiseForm';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useParseResultStore } from '@/hooks/useLiveForm';
+import { useFormValue } from '@/hooks/useLiveForm';
 import { useNumberLocale } from '@/hooks/useNumberLocale';
 import { spacing } from '@/theme';
 import type { PayValues, RaiseValues } from '@/types/formValues';
@@ -24,9 +24,9 @@ interface Preset {
 }
 
 function PresetChips({ presets }: { presets: Preset[] }): ReactElement {
-  const { getValues, setValue } = useFormContext<RaiseValues>();
-  const selectedPreset = useSyncExternalStore(useParseResultStore().subscribe, () =>
-    presets.find(({ pay }) => isDeepEqual(pay, getValues('newJob.pay'))),
+  const { setValue } = useFormContext<RaiseValues>();
+  const selectedPreset = useFormValue(({ newJob }: RaiseValues) =>
+    presets.find(({ pay }) => isDeepEqual(pay, newJob.pay)),
   );
 
   function applyPreset({ pay }: Preset): void {

@@ -10,6 +10,7 @@ import { Footnote } from '@/components/Footnote';
 import { MetricRow } from '@/components/MetricRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
+import { useImmediateAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listRaiseAssumptions, RAISE_OMISSIONS } from '@/text/raiseAssumptions';
 import { describeRaiseVerdict, explainRaiseResult, listPayChanges } from '@/text/raiseResult';
@@ -26,13 +27,17 @@ interface RaiseResultCardsProps {
 export function RaiseResultCards({ terms, currency }: RaiseResultCardsProps): ReactElement {
   const formatter = useFormatter();
   const result = calculateRaiseResult(createRaiseInput(terms));
+  const verdict = describeRaiseVerdict(result);
+  useImmediateAnnouncement(
+    `${verdict}. Real Raise ${formatter.formatPercentChange(result.realRaise)}.`,
+  );
 
   return (
     <>
       <Card>
         <View style={styles.verdict}>
           <AppText role="heading" variant="heading">
-            {describeRaiseVerdict(result)}
+            {verdict}
           </AppText>
           <EmphasizedText variant="bodyCompact">
             {explainRaiseResult(result, formatter)}

@@ -6,9 +6,9 @@ import { DialIcon } from '@/components/artwork/DialIcon';
 import { LegendDot } from '@/components/charts/LegendDot';
 import { EmptyState } from '@/components/EmptyState';
 import { Section } from '@/components/Section';
-import { useDebouncedForm } from '@/hooks/useDebouncedForm';
-import { type LiveForm, useParsedValues } from '@/hooks/useLiveForm';
-import { useNextStep } from '@/hooks/useNextStep';
+import { describeNextStep } from '@/forms/nextStep';
+import { useDebouncedResult } from '@/hooks/useDebouncedResult';
+import type { LiveForm } from '@/hooks/useLiveForm';
 import { RAISE_FIELD_NAMES } from '@/text/raiseFormText';
 import { colors } from '@/theme';
 import type { RaiseTerms } from '@/types/decision';
@@ -22,11 +22,10 @@ interface RaiseResultSectionProps {
 }
 
 function LiveResult({ form, currency }: RaiseResultSectionProps): ReactElement {
-  const debouncedForm = useDebouncedForm(form);
-  const terms = useParsedValues(debouncedForm);
-  const nextStep = useNextStep(debouncedForm, RAISE_FIELD_NAMES);
+  const { output: terms, errors } = useDebouncedResult(form);
   if (terms) return <RaiseResultCards terms={terms} currency={currency} />;
 
+  const nextStep = describeNextStep(errors, form.methods.getValues(), RAISE_FIELD_NAMES);
   return (
     <EmptyState
       illustration={<DialIcon isOutline size={64} />}
