@@ -3,10 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useIsOnboarded } from '@/store/profileStore';
-import { colors } from '@/theme';
+import { colors, durations } from '@/theme';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { PlaceDetailScreen } from './atlas/PlaceDetailScreen';
+import { PlaceSearchScreen } from './atlas/PlaceSearchScreen';
 import { CompareScreen } from './decision/CompareScreen';
 import { OfferReaderScreen } from './decision/OfferReaderScreen';
 import { RaiseTestScreen } from './decision/RaiseTestScreen';
@@ -45,6 +46,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Income" component={IncomeScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />
+            <Stack.Screen
+              name="PlaceSearch"
+              component={PlaceSearchScreen}
+              options={{ animation: 'fade', animationDuration: durations.modal }}
+            />
             <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
             <Stack.Screen name="RaiseTest" component={RaiseTestScreen} />
             <Stack.Screen name="OfferReader" component={OfferReaderScreen} />

@@ -1,51 +1,56 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AtlasFilters } from '@/components/atlas/AtlasFilters';
-import type { AtlasFilter } from '@/components/atlas/atlasSearch';
+import { type AtlasFilter, findPlaces } from '@/components/atlas/atlasSearch';
+import { NoPlaceFound } from '@/components/atlas/NoPlaceFound';
 import { PlaceList } from '@/components/atlas/PlaceList';
-import { SearchField } from '@/components/SearchField';
+import { SearchButton } from '@/components/atlas/SearchButton';
 import { SplitRow } from '@/components/SplitRow';
 import { PLACES, PROFILED_PLACES } from '@/data/places';
-import { useSearchQueryStore } from '@/hooks/useSearchQueryStore';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatCount } from '@/text/count';
+import { describeMatchCount } from '@/text/place';
 import { spacing } from '@/theme';
+import type { TabScreenProps } from '@/types/navigation';
 
-export function AtlasScreen(): ReactElement {
-  const queryStore = useSearchQueryStore();
+export function AtlasScreen({ navigation, route }: TabScreenProps<'Atlas'>): ReactElement {
+  const query = route.params?.query ?? '';
   const [filter, setFilter] = useState<AtlasFilter>('all');
-  const [isTyping, setIsTyping] = useState(false);
+  const places = useMemo(() => findPlaces(query, filter), [query, filter]);
+  useAnnouncement(places.length < PLACES.length ? describeMatchCount(places.length) : null);
 
   return (
     <>
-      <View style={styles.title}>
-        <SplitRow>
-          <AppText role="heading" variant="title">
-            Atlas
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {`${formatCount(PLACES.length, 'place')} · ${PROFILED_PLACES.length} with a profile`}
-          </AppText>
-        </SplitRow>
-      </View>
-      <SearchField
-        label="Search a place or country"
-        queryStore={queryStore}
-        onFocusChange={setIsTyping}
-        style={styles.searchField}
+      <SplitRow style={styles.title}>
+        <AppText role="heading" variant="title">
+          Atlas
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {`${formatCount(PLACES.length, 'place')} · ${PROFILED_PLACES.length} with a profile`}
+        </AppText>
+      </SplitRow>
+      <SearchButton
+        query={query}
+        onPress={() => navigation.navigate('PlaceSearch', { query })}
+        onClear={() => navigation.setParams({ query: '' })}
       />
       <AtlasFilters filter={filter} onChange={setFilter} />
-      <PlaceList search={{ queryStore, filter, setFilter, isTyping }} />
+      <PlaceList
+        places={places}
+        emptyState={
+          <NoPlaceFound
+            query={query}
+            onRemoveFilter={() => setFilter('all')}
+            onStartSearch={() => navigation.navigate('PlaceSearch', { query: '' })}
+          />
+        }
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   title: { paddingTop: spacing.cardPadding, paddingHorizontal: spacing.screenPadding },
-  searchField: {
-    marginTop: spacing.medium,
-    marginBottom: 10,
-    marginHorizontal: spacing.screenPadding,
-  },
 });

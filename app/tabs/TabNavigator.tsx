@@ -22,10 +22,10 @@ import { TwinScreen } from './TwinScreen';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TABS = [
-  { name: 'MyView', label: 'My View', icon: Haze, component: MyViewScreen },
-  { name: 'Decide', label: 'Decide', icon: Scale, component: DecideScreen },
-  { name: 'Atlas', label: 'Atlas', icon: Globe, component: AtlasScreen },
-  { name: 'Twin', label: 'Twin', icon: Blend, component: TwinScreen },
+  { name: 'MyView', label: 'My View', icon: Haze },
+  { name: 'Decide', label: 'Decide', icon: Scale },
+  { name: 'Atlas', label: 'Atlas', icon: Globe },
+  { name: 'Twin', label: 'Twin', icon: Blend },
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -38,7 +38,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
       target: state.routes[index]?.key,
       canPreventDefault: true,
     });
-    navigation.navigate(name);
+    navigation.navigate(name, state.routes[index]?.params);
   }
 
   return (
@@ -72,9 +72,10 @@ export function TabNavigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       >
-        {TABS.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
+        <Tab.Screen name="MyView" component={MyViewScreen} />
+        <Tab.Screen name="Decide" component={DecideScreen} />
+        <Tab.Screen name="Atlas" component={AtlasScreen} />
+        <Tab.Screen name="Twin" component={TwinScreen} />
       </Tab.Navigator>
     </>
   );

@@ -2,9 +2,16 @@ import { expect, test } from '@playwright/test';
 
 import { buildProfile } from '../../test/support/factories';
 import { buildOfferDecision } from '../../test/support/placeFactories';
-import { getButton, getField, getText, openApp, openDecision, openTab } from '../support/app';
+import { getButton, getField, getText, openApp, openDecision } from '../support/app';
 import { completeOnboarding } from '../support/onboarding';
-import { choosePlace, getPlaceSearchField, openOfferReader, openPlace } from '../support/places';
+import {
+  choosePlace,
+  closePlace,
+  getPlaceSearchField,
+  openOfferReader,
+  openPlace,
+  openPlaceSearch,
+} from '../support/places';
 
 test('a new user on monthly pay in Jakarta reads and saves an offer in Singapore', async ({
   page,
@@ -65,7 +72,7 @@ test('a reversed price range blocks the result, and the corrected one survives a
 
 test('the Atlas scrolls from a search result to its last place', async ({ page }) => {
   await openApp(page, { profile: buildProfile() });
-  await openTab(page, 'Atlas');
+  await openPlaceSearch(page);
   await getPlaceSearchField(page).fill('united');
   await getButton(page, 'Show the full list').click();
 
@@ -83,7 +90,7 @@ test('a saved offer keeps its result after another place becomes home', async ({
   await getButton(page, 'Make it home').click();
   await expect(getText(page, 'Japan · Your home')).toBeVisible();
 
-  await getButton(page, 'Back').click();
+  await closePlace(page);
   await openDecision(page, 'Studio offer');
 
   await expect(getText(page, '$60,000 a year in New York')).toBeVisible();

@@ -4,7 +4,7 @@ import { signIn } from '../support/account';
 import { API_URL, PREVIEW_URL } from '../support/addresses';
 import { fillFields, getButton, getField, getText, openApp } from '../support/app';
 import { completeOnboarding } from '../support/onboarding';
-import { openOfferReader, openPlace } from '../support/places';
+import { closePlace, openOfferReader, openPlace } from '../support/places';
 import { buyKit, openKitPurchase, restorePurchases } from '../support/purchases';
 import { openRaiseTest } from '../support/raise';
 
@@ -48,7 +48,7 @@ test('a signed-out tour of every free screen makes no request', async ({ page })
 
   for (const placeName of ['Berlin', 'Montevideo']) {
     await openPlace(page, placeName);
-    await getButton(page, 'Back').click();
+    await closePlace(page);
   }
 
   await openRaiseTest(page);

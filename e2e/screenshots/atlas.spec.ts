@@ -4,7 +4,7 @@ import { buildIncome, buildPay, buildProfile } from '../../test/support/factorie
 import { buildJakartaProfile, buildPlaceAssumptions } from '../../test/support/placeFactories';
 import { getButton, getField, openApp, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { getPlaceSearchField, openPlace } from '../support/places';
+import { getPlaceSearchField, openPlace, openPlaceSearch } from '../support/places';
 
 test('the list', async ({ page }) => {
   await openApp(page, { profile: buildProfile() });
@@ -14,18 +14,25 @@ test('the list', async ({ page }) => {
   await page.getByRole('radio', { name: 'With profile' }).click();
   await captureScreen(page, 'atlas-profiles');
 
+  await openPlaceSearch(page);
   await getPlaceSearchField(page).fill('Atlantis');
+  await getPlaceSearchField(page).press('Enter');
   await captureScreen(page, 'atlas-no-results');
 });
 
 test('a search', async ({ page }) => {
   await openApp(page, { profile: buildProfile() });
-  await openTab(page, 'Atlas');
-  await getPlaceSearchField(page).fill('united');
-  await captureScreen(page, 'atlas-typing');
+  await openPlaceSearch(page);
+  await captureScreen(page, 'search-empty');
 
-  await getPlaceSearchField(page).fill('japan');
-  await captureScreen(page, 'atlas-few-results');
+  await getPlaceSearchField(page).fill('Atlantis');
+  await captureScreen(page, 'search-no-results');
+
+  await getPlaceSearchField(page).fill('united');
+  await captureScreen(page, 'search-results');
+
+  await getButton(page, 'Show the full list').click();
+  await captureScreen(page, 'atlas-results');
 });
 
 test('a place with a profile', async ({ page }) => {

@@ -3,11 +3,12 @@ import type { Estimate } from '@/types/estimate';
 import type { ExchangeRate, Place } from '@/types/place';
 import type { Formatter } from '@/utils/formatter';
 
+import { formatCount } from './count';
+
 export const PRICE_FRACTION_DIGITS = 2;
 const EXCHANGE_RATE_SIGNIFICANT_DIGITS = 4;
 
-export const COVERAGE_LABELS = { profiled: 'profile', unprofiled: 'assumptions only' };
-
+export const PLACE_SEARCH_LABEL = 'Search a place or country';
 export const NO_PLACE_FOUND_HINT = 'Try its country, or the nearest large city.';
 
 export const WIDENED_RANGE_NOTE =
@@ -18,8 +19,12 @@ export function describePlace({ name, country }: Place): string {
   return name === country.name ? name : `${name}, ${country.name}`;
 }
 
+export function describeMatchCount(matchCount: number): string {
+  return `${formatCount(matchCount, 'place')} found`;
+}
+
 export function describeCoverage(place: Place): string {
-  return place.profile ? COVERAGE_LABELS.profiled : COVERAGE_LABELS.unprofiled;
+  return place.profile ? 'profile' : 'assumptions only';
 }
 
 /** Returns text such as "1 EUR = 1.13 USD (2025 average)". */

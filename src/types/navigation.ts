@@ -1,10 +1,11 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   MyView: undefined;
   Decide: undefined;
-  Atlas: undefined;
+  Atlas: { query: string } | undefined;
   Twin: undefined;
 };
 
@@ -21,6 +22,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Income: { showsAssumptionsFirst: boolean } | undefined;
   Share: ShareSubject;
+  PlaceSearch: { query: string };
   PlaceDetail: { placeId: string };
 
   RaiseTest: { decisionId: string } | undefined;
@@ -44,6 +46,11 @@ export type RootStackParamList = {
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  ScreenProps<'Tabs'>
 >;
 
 declare global {

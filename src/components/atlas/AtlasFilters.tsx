@@ -25,7 +25,6 @@ export function AtlasFilters({ filter, onChange }: AtlasFiltersProps): ReactElem
       horizontal
       role="radiogroup"
       aria-label="Filter places"
-      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollArea}
       contentContainerStyle={styles.chips}

@@ -1,10 +1,14 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 
+import { buildTicksPath, listAngles } from '@/components/artwork/dialGeometry';
 import { colors, fonts, tones, typography } from '@/theme';
 
-const RING_SIZE = 46;
-const FACE_SIZE = 38;
+const SIZE = 46;
+const FACE_RADIUS = 17.5;
+const TICKS_PATH = buildTicksPath(listAngles(15), 20.5, 22.5);
+const VIEW_BOX = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;
 
 interface CountrySealProps {
   iso3: string;
@@ -12,59 +16,30 @@ interface CountrySealProps {
   isLit: boolean;
 }
 
-/** Borders draw it, because an SVG in each row mounts slowly. */
-const SealDial = memo(function SealDial({ isLit }: Pick<CountrySealProps, 'isLit'>): ReactElement {
-  return (
-    <View style={[styles.ring, isLit && styles.litRing]}>
-      <View style={[styles.face, isLit && styles.litFace]} />
-    </View>
-  );
-});
-
-/**
- * A country code over a small dial, for the start of a row that centers its items. The two are
- * siblings, so that a new code does not re-render the dial.
- */
+/** A country code on a small dial. */
 export function CountrySeal({ iso3, isLit }: CountrySealProps): ReactElement {
   return (
-    <>
-      <SealDial isLit={isLit} />
+    <View style={styles.seal}>
+      <Svg
+        width={SIZE}
+        height={SIZE}
+        viewBox={VIEW_BOX}
+        stroke={isLit ? colors.accent : colors.borderButton}
+        style={StyleSheet.absoluteFill}
+      >
+        <Path d={TICKS_PATH} strokeLinecap="round" />
+        <Circle r={FACE_RADIUS} fill={isLit ? tones.accent.fill : colors.surface} />
+      </Svg>
       <Text allowFontScaling={false} style={[styles.code, isLit && styles.litCode]}>
         {iso3}
       </Text>
-    </>
+    </View>
   );
 }
 
-const circle = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderColor: colors.borderButton,
-} as const;
-
 const styles = StyleSheet.create({
-  ring: {
-    ...circle,
-    width: RING_SIZE,
-    height: RING_SIZE,
-    borderRadius: RING_SIZE / 2,
-    borderWidth: 2,
-    borderStyle: 'dotted',
-  },
-  litRing: { borderColor: colors.accentDeep },
-  face: {
-    ...circle,
-    width: FACE_SIZE,
-    height: FACE_SIZE,
-    borderRadius: FACE_SIZE / 2,
-    borderWidth: 1,
-    backgroundColor: colors.surface,
-  },
-  litFace: { borderColor: colors.accent, backgroundColor: tones.accent.fill },
+  seal: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   code: {
-    position: 'absolute',
-    width: RING_SIZE,
-    textAlign: 'center',
     fontFamily: fonts.semibold,
     fontSize: typography.overline.fontSize,
     color: colors.textSecondary,

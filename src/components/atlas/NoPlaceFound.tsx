@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { DialIcon } from '@/components/artwork/DialIcon';
 import { Button } from '@/components/Button';
@@ -8,11 +7,18 @@ import { searchPlaces } from '@/data/places';
 import { formatCount } from '@/text/count';
 import { NO_PLACE_FOUND_HINT } from '@/text/place';
 
-import type { AtlasSearch } from './atlasSearch';
+interface NoPlaceFoundProps {
+  query: string;
+  onRemoveFilter: () => void;
+  onStartSearch: () => void;
+}
 
-export function NoPlaceFound({ search }: { search: AtlasSearch }): ReactElement {
-  const { queryStore, setFilter } = search;
-  const unfilteredCount = useStore(queryStore, (query) => searchPlaces(query).length);
+export function NoPlaceFound({
+  query,
+  onRemoveFilter,
+  onStartSearch,
+}: NoPlaceFoundProps): ReactElement {
+  const unfilteredCount = searchPlaces(query).length;
 
   return (
     <EmptyState
@@ -25,13 +31,9 @@ export function NoPlaceFound({ search }: { search: AtlasSearch }): ReactElement 
       }
     >
       {unfilteredCount > 0 ? (
-        <Button variant="secondary" label="Remove the filter" onPress={() => setFilter('all')} />
+        <Button variant="secondary" label="Remove the filter" onPress={onRemoveFilter} />
       ) : (
-        <Button
-          variant="secondary"
-          label="Start a new search"
-          onPress={() => queryStore.setState('')}
-        />
+        <Button variant="secondary" label="Start a new search" onPress={onStartSearch} />
       )}
     </EmptyState>
   );

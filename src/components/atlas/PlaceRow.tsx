@@ -9,31 +9,21 @@ import type { Place } from '@/types/place';
 
 import { CountrySeal } from './CountrySeal';
 
-export interface SharedRowProps {
-  homePlaceId: string;
+interface PlaceRowProps {
+  place: Place;
+  isHome: boolean;
   /** Moves the badge below the name, where one line has no room for both. */
   isStacked: boolean;
   onPress: (placeId: string) => void;
 }
 
-interface PlaceRowProps extends SharedRowProps {
-  place: Place;
-  isHidden?: boolean;
-}
-
-const Chevron = memo(function Chevron(): ReactElement {
-  return <View style={styles.chevron} />;
-});
-
-/** Scrolling mounts many rows, so a row has no SVG and no animated Touchable. */
+/** Scrolling mounts many rows, so a row has only one SVG and no animated Touchable. */
 export const PlaceRow = memo(function PlaceRow({
   place,
-  homePlaceId,
+  isHome,
   isStacked,
-  isHidden = false,
   onPress,
 }: PlaceRowProps): ReactElement {
-  const isHome = place.id === homePlaceId;
   const nameAndBadge = (
     <>
       <AppText variant="small" color="textMuted" style={[styles.text, !isStacked && styles.column]}>
@@ -48,14 +38,12 @@ export const PlaceRow = memo(function PlaceRow({
     <Pressable
       role="button"
       aria-label={`${describePlace(place)}, ${describeCoverage(place)}${isHome ? ', home' : ''}`}
-      aria-hidden={isHidden}
-      disabled={isHidden}
       onPress={() => onPress(place.id)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed, isHidden && styles.hidden]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <CountrySeal iso3={place.country.iso3} isLit={place.profile !== null} />
       {isStacked ? <View style={[styles.column, styles.stack]}>{nameAndBadge}</View> : nameAndBadge}
-      <Chevron />
+      <View style={styles.chevron} />
     </Pressable>
   );
 });
@@ -80,7 +68,6 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
   pressed: { opacity: 0.6 },
-  hidden: { opacity: 0 },
   column: { flex: 1, marginLeft: 6 },
   stack: { alignItems: 'flex-start' },
   text: { lineHeight: 21 },

@@ -1,16 +1,7 @@
 import { searchPlaces } from '@/data/places';
-import type { SearchQueryStore } from '@/hooks/useSearchQueryStore';
 import type { Place, Region } from '@/types/place';
 
 export type AtlasFilter = 'all' | 'profile' | Region;
-
-export interface AtlasSearch {
-  queryStore: SearchQueryStore;
-  filter: AtlasFilter;
-  setFilter: (filter: AtlasFilter) => void;
-  /** True while the search field has focus. */
-  isTyping: boolean;
-}
 
 function matchesFilter(place: Place, filter: AtlasFilter): boolean {
   if (filter === 'all') return true;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { searchPlaces } from '@/data/places';
-import { describePlace, NO_PLACE_FOUND_HINT } from '@/text/place';
+import { describePlace, NO_PLACE_FOUND_HINT, PLACE_SEARCH_LABEL } from '@/text/place';
 import type { SelectOption } from '@/types/selectOption';
 
 import { SearchPicker, type TriggerRenderer } from './SearchPicker';
@@ -23,7 +23,7 @@ export function PlacePicker({ label, ...pickerProps }: PlacePickerProps): ReactE
   return (
     <SearchPicker
       title={label}
-      searchLabel="Search a place or country"
+      searchLabel={PLACE_SEARCH_LABEL}
       noResultsMessage={`No place matches. ${NO_PLACE_FOUND_HINT}`}
       searchOptions={searchPlaceOptions}
       {...pickerProps}
