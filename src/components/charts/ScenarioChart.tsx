@@ -31,7 +31,7 @@ function ChartRow({ row, isStacked }: { row: LadderRow; isStacked: boolean }): R
       variant="button"
       color={row.tone === 'neutral' ? 'textPrimary' : row.tone}
       align={isStacked ? 'left' : 'right'}
-      style={!isStacked && { width: amountWidth }}
+      style={!isStacked && { width: amountWidth, alignSelf: 'center' }}
     >
       {row.amount}
     </FittedText>
