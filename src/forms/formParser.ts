@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 
 export interface ParseResult<Output> {
   /** Null while any field is invalid. */
@@ -27,6 +27,6 @@ export function createDependentSchema<Values, Dependencies, Output>(
   selectDependencies: (values: Values) => Dependencies,
   createSchema: (dependencies: Dependencies) => v.GenericSchema<Values, Output>,
 ): v.GenericSchema<Values, Output> {
-  const getSchema = memoize(createSchema, JSON.stringify);
+  const getSchema = memoizeFunction(createSchema, JSON.stringify);
   return v.lazy((values) => getSchema(selectDependencies(values as Values)));
 }

@@ -5,7 +5,7 @@ import type { NumberRange } from '@/types/estimate';
 import type { RangeValues } from '@/types/formValues';
 import type { NumberLocale } from '@/types/numberLocale';
 import { formatDecimalInput } from '@/utils/formatDecimalInput';
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 import { type DecimalInputError, parseDecimalInput } from '@/utils/parseDecimalInput';
 import { roundNumber } from '@/utils/rounding';
 
@@ -59,7 +59,7 @@ export function createNumberSchema(rule: NumberRule, locale: NumberLocale): Numb
   const { decimalSeparator } = locale;
   const { min, max, maxFractionDigits } = rule;
   // A keystroke validates the whole form, but changes the text of only one field.
-  const parseText = memoize((text: string) =>
+  const parseText = memoizeFunction((text: string) =>
     parseDecimalInput(text, { decimalSeparator, maxFractionDigits }),
   );
 

@@ -1,5 +1,5 @@
 /** Returns a function that calls `compute` once for each distinct key. No result is evicted. */
-export function memoize<Argument, Result extends object>(
+export function memoizeFunction<Argument, Result extends object>(
   compute: (argument: Argument) => Result,
   getKey: (argument: Argument) => unknown = (argument) => argument,
 ): (argument: Argument) => Result {
