@@ -1,13 +1,15 @@
-const numberFormatCache = new Map<string, Intl.NumberFormat>();
+import { memoizeFunction } from './memoizeFunction';
+
+const getCachedNumberFormat = memoizeFunction(
+  ([languageTag, options]: [string, Intl.NumberFormatOptions]) =>
+    new Intl.NumberFormat(languageTag, options),
+  JSON.stringify,
+);
 
 /** Returns a cached instance: on Hermes, each construction calls into the platform. */
 export function getNumberFormat(
   languageTag: string,
   options: Intl.NumberFormatOptions,
 ): Intl.NumberFormat {
-  const cacheKey = languageTag + JSON.stringify(options);
-  const numberFormat =
-    numberFormatCache.get(cacheKey) ?? new Intl.NumberFormat(languageTag, options);
-  numberFormatCache.set(cacheKey, numberFormat);
-  return numberFormat;
+  return getCachedNumberFormat([languageTag, options]);
 }
